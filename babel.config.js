@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: ['react-native-worklets/plugin'],
+  env: {
+    // Jest runs CommonJS, where import() needs a transform.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
