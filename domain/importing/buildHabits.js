@@ -1,6 +1,7 @@
 import { listEmoji, MAX_NAME_LENGTH, normalizeText } from '../text';
 import { buildEntries } from './buildEntries';
 import { chooseHabitColor } from './colors';
+import { toNameKey } from './history';
 import { ImportError } from './ImportError';
 import { getStepProgress } from './progress';
 
@@ -21,15 +22,12 @@ const assignKeys = (habits, addWarning) => {
     (first, second) => getFirstDay(first) - getFirstDay(second),
   );
   for (const habit of oldestFirst) {
-    const { fullName, name } = habit;
-    const ordinal = (countsByName.get(fullName) ?? 0) + 1;
-    countsByName.set(fullName, ordinal);
-    keysByHabit.set(
-      habit,
-      ordinal === 1 ? fullName : `${fullName}\n${ordinal}`,
-    );
+    const nameKey = toNameKey(habit.fullName);
+    const ordinal = (countsByName.get(nameKey) ?? 0) + 1;
+    countsByName.set(nameKey, ordinal);
+    keysByHabit.set(habit, ordinal === 1 ? nameKey : `${nameKey}\n${ordinal}`);
     if (ordinal > 1) {
-      addWarning('repeatedNames', { name });
+      addWarning('repeatedNames', { name: habit.name });
     }
   }
   return keysByHabit;

@@ -69,17 +69,23 @@ const createQuoteError = ({ cells, line }) =>
   createLineError('unmatchedQuote', line, cells.join(', '));
 
 const findTable = (text, openTable) => {
-  for (const delimiter of DELIMITERS) {
+  const candidates = DELIMITERS.flatMap(delimiter => {
     const rows = parseRows(text, {
       delimiter,
       firstLine: 1,
       maxRowCount: MAX_PREAMBLE_ROWS,
     }).filter(isFilledRow);
-    for (const [index, row] of rows.entries()) {
-      const reader = openTable(row, rows[index + 1]);
-      if (reader) {
-        return { delimiter, reader };
-      }
+    return rows.map((row, index) => ({
+      delimiter,
+      row,
+      nextRow: rows[index + 1],
+    }));
+  }).sort((first, second) => first.row.line - second.row.line);
+
+  for (const { delimiter, row, nextRow } of candidates) {
+    const reader = openTable(row, nextRow);
+    if (reader) {
+      return { delimiter, reader, firstLine: row.line };
     }
   }
   throw new ImportError(text.trim() === '' ? 'emptyFile' : 'unknownFormat');
@@ -97,6 +103,9 @@ export const readCsv = async (bytes, openTable, reportProgress) => {
   let remainder = { text: '', line: 1 };
 
   const readRow = row => {
+    if (row.line < table.firstLine) {
+      return;
+    }
     if (row.hasQuoteError) {
       throw createQuoteError(row);
     }

@@ -5,6 +5,8 @@ const TIME_SUFFIX =
   /(T|,? )\d\d?:\d\d(:\d\d([.,]\d+)?)? ?([AP]M)? ?(Z|UTC|[-+]\d\d(:?\d\d)?)?$/i;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:[.,]0+)?$/;
+// YYYYMMDD as a spreadsheet formats a number: 20,240,325 or 2.0240325E+07.
+const FORMATTED_COMPACT_DATE = /^(\d\d([., ]\d{3}){2}|\d[.,]\d{7}E\+?0?7)$/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.年 ] ?(\d\d?)[-/.月 ] ?(\d\d?)[.日]?$/;
 const YEAR_LAST_DATE = /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4})\.?$/;
 // Hyphens are excluded, because 24-03-05 commonly has its year first.
@@ -42,6 +44,9 @@ const parseUnambiguousDate = text => {
     const [, year, month, dayOfMonth] = yearFirstMatch;
     return toDay(year, month, dayOfMonth);
   }
+  if (FORMATTED_COMPACT_DATE.test(text)) {
+    return parseUnambiguousDate(text.replace(/E.*|\D/gi, ''));
+  }
   const dayFirstMatch = DAY_MONTH_NAME_DATE.exec(text);
   if (dayFirstMatch) {
     const [, dayOfMonth, monthName, year] = dayFirstMatch;
@@ -78,4 +83,9 @@ export const parseDateCell = cell => {
   }
   const day = parseUnambiguousDate(text);
   return { dayFirst: day, monthFirst: day, assumedYear: null };
+};
+
+export const isDateCell = cell => {
+  const { dayFirst, monthFirst } = parseDateCell(cell);
+  return dayFirst !== null || monthFirst !== null;
 };

@@ -1,6 +1,6 @@
 import { cacheByCell } from './cacheByCell';
 import { createRecordReader, hasColumns } from './columns';
-import { DAY_STATUS } from './history';
+import { DAY_STATUS, toNameKey } from './history';
 import { createLineError } from './ImportError';
 import { listNumberReadings } from './numberCells';
 
@@ -25,7 +25,7 @@ export const openHabitBullTable = (history, header) => {
   }
   const readAmount = cacheByCell(parseAmount);
   const findHabit = cacheByCell((name, line) =>
-    history.findOrAddHabit(name.normalize('NFC'), { name, line }),
+    history.findOrAddHabit(toNameKey(name), { name, line }),
   );
 
   const readRecord = ({ name, date, value, note }, line) => {

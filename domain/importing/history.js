@@ -17,6 +17,9 @@ const DEFAULT_SETTINGS = {
 
 const cleanText = text => toSingleLine(text).normalize('NFC').trim();
 
+/** Returns `name` without the invisible differences that saving a file again can introduce. */
+export const toNameKey = name => cleanText(name).replace(/\s/g, ' ');
+
 /**
  * Accumulates what the readers find in one file, within the import limits.
  * A record keeps both readings of its date until the whole file has been read.

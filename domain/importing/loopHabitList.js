@@ -37,6 +37,7 @@ const keywordCell = string().transform(foldKeyword);
 
 const habitSchema = object({
   position: numberCell.integer().required(),
+  name: string().required(),
   numerator: numberCell.min(0).required(),
   denominator: numberCell.positive().required(),
   type: keywordCell.oneOf(['', 'yesno', 'numerical']),

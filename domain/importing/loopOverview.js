@@ -6,7 +6,7 @@ import {
   isSameRow,
 } from './columns';
 import { isFilledCell } from './csv';
-import { createLineError, ImportError } from './ImportError';
+import { abbreviateValue, createLineError, ImportError } from './ImportError';
 import { isLoopHabitList } from './loopHabitList';
 import { createCheckmarkReader, isLoopValue } from './loopValues';
 
@@ -42,22 +42,59 @@ const isSingleHabitHeader = header =>
   getFilledWidth(header.cells) === 3 &&
   hasColumns(header, ['Date', 'Value', 'Notes']);
 
+/** A column is a habit if its first filled cell is a Loop value. One with no Loop value at all is left out. */
+const createColumnReader = (history, readCheckmark, { name, index }) => {
+  let loopHabit = null;
+  let firstTextCell = null;
+
+  const addHabit = (value, line) => {
+    if (firstTextCell) {
+      throw createLineError(
+        'invalidLoopValue',
+        firstTextCell.line,
+        firstTextCell.value,
+      );
+    }
+    if (!isFilledCell(name)) {
+      throw createLineError('extraCells', line, value);
+    }
+    return {
+      habit: history.findOrAddHabit(index, { name, line }),
+      target: null,
+    };
+  };
+
+  const readCell = (checkmark, line) => {
+    const { value } = checkmark;
+    if (loopHabit || isLoopValue(value)) {
+      loopHabit = loopHabit ?? addHabit(value, line);
+      readCheckmark(loopHabit, checkmark, line);
+    } else {
+      firstTextCell = firstTextCell ?? { value, line };
+    }
+  };
+
+  const finish = () => {
+    const label = name.trim() || firstTextCell?.value;
+    if (!loopHabit && label) {
+      history.addWarning('columnsLeftOut', { name: abbreviateValue(label) });
+    }
+  };
+  return { index, readCell, finish };
+};
+
 const createOverviewReader = (history, { header, firstRow, dateIndex }) => {
   const hasEntryCells = firstRow.cells.some(isEntryValue);
   const getCells = row =>
     hasEntryCells ? unwrapEntries(row.cells) : row.cells;
   const firstRowWidth = getFilledWidth(getCells(firstRow));
   const names = listColumnNames(header, firstRowWidth);
-  const columns = names
-    .map((name, index) => ({ name, index }))
-    .filter(({ index }) => index !== dateIndex)
-    .map(({ name, index }) => ({
-      index,
-      habit: isFilledCell(name)
-        ? history.findOrAddHabit(index, { name, line: header.line })
-        : null,
-    }));
   const readCheckmark = createCheckmarkReader(history);
+  const columns = names
+    .map((name, index) =>
+      createColumnReader(history, readCheckmark, { name, index }),
+    )
+    .filter(column => column.index !== dateIndex);
   let maxRowWidth = 0;
 
   const readRow = row => {
@@ -74,10 +111,8 @@ const createOverviewReader = (history, { header, firstRow, dateIndex }) => {
     maxRowWidth = Math.max(maxRowWidth, getFilledWidth(cells));
     columns.forEach(column => {
       const value = cells[column.index] ?? '';
-      if (column.habit) {
-        readCheckmark(column, { date: cells[dateIndex], value }, line);
-      } else if (isFilledCell(value)) {
-        throw createLineError('extraCells', line, value);
+      if (isFilledCell(value)) {
+        column.readCell({ date: cells[dateIndex] ?? '', value }, line);
       }
     });
   };
@@ -87,6 +122,7 @@ const createOverviewReader = (history, { header, firstRow, dateIndex }) => {
     if (maxRowWidth < names.length) {
       throw new ImportError('loopNamesUnclear');
     }
+    columns.forEach(column => column.finish());
   };
   return { format: 'loop', readRow, finish };
 };

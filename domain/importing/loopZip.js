@@ -1,9 +1,11 @@
 import { createRecordReader, hasColumns } from './columns';
 import { readCsv } from './csv';
+import { isDateCell } from './dateCells';
 import { abbreviateValue, ImportError } from './ImportError';
 import { assertHabitCount } from './limits';
+import { assertLineCount } from './lineLimit';
 import { openLoopHabitList } from './loopHabitList';
-import { createCheckmarkReader } from './loopValues';
+import { createCheckmarkReader, isLoopValue } from './loopValues';
 import { getStepProgress, scaleProgress } from './progress';
 import { listZipFiles, unpackZipFiles } from './zipArchive';
 
@@ -41,7 +43,10 @@ const listCheckmarkFiles = (files, habitListFile) => {
 
 const openCheckmarkTable = (row, readRecord) => {
   const isHeader = hasColumns(row, IMPLICIT_HEADER.cells);
-  const isDataRow = row.cells.length > 1 && /\d/.test(row.cells[0]);
+  const [date, value = ''] = row.cells;
+  // Either cell suffices, so that a first row with one invalid cell is reported and not ignored as a title.
+  const isDataRow =
+    isDateCell(date) || (/^\d/.test(date) && isLoopValue(value));
   if (!isHeader && !isDataRow) {
     return null;
   }
@@ -117,6 +122,10 @@ export const readLoopZip = async (bytes, history, reportProgress) => {
   const readCheckmark = createCheckmarkReader(history);
   const reportCheckmarkProgress = scaleProgress(reportProgress, 0.25, 1);
   const filledFiles = checkmarkFiles.filter(file => file.byteCount > 0);
+  await assertLineCount(
+    filledFiles.map(file => contentsByName.get(file.name)),
+    reportCheckmarkProgress,
+  );
   for (const [index, file] of filledFiles.entries()) {
     const loopHabit = habitsByPosition.get(file.position);
     const readRecord = (record, line) => readCheckmark(loopHabit, record, line);

@@ -4,6 +4,7 @@ import { openHabitBullTable } from './habitBull';
 import { createHistory } from './history';
 import { ImportError } from './ImportError';
 import { assertFileSize } from './limits';
+import { assertLineCount } from './lineLimit';
 import { openLoopOverview } from './loopOverview';
 import { readLoopZip } from './loopZip';
 import { scaleProgress } from './progress';
@@ -16,7 +17,8 @@ const PARSING_SHARE = 0.8;
 const hasSignature = (bytes, signature) =>
   String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
 
-const readTrackerCsv = (bytes, history, reportProgress) => {
+const readTrackerCsv = async (bytes, history, reportProgress) => {
+  await assertLineCount([bytes], reportProgress);
   const openTable = (row, nextRow) =>
     openHabitBullTable(history, row) ??
     openStreaksTable(history, row) ??

@@ -1,6 +1,6 @@
 import { cacheByCell } from './cacheByCell';
 import { createRecordReader, foldKeyword, hasColumns } from './columns';
-import { DAY_STATUS } from './history';
+import { DAY_STATUS, toNameKey } from './history';
 import { abbreviateValue } from './ImportError';
 
 const COLUMNS = {
@@ -29,8 +29,8 @@ export const openStreaksTable = (history, header) => {
     return null;
   }
   const readEntryType = cacheByCell(parseEntryType);
-  const readTaskId = cacheByCell(cell => cell.toLowerCase());
-  const readTitle = cacheByCell(cell => cell.normalize('NFC'));
+  const readTaskId = cacheByCell(foldKeyword);
+  const readTitle = cacheByCell(toNameKey);
 
   const readRecord = ({ taskId, name, type, date, note }, line) => {
     // The title is part of the identity because a spreadsheet can round numeric ids to one value.
