@@ -1,0 +1,121 @@
+import { toEntryDocument, toRecordDocument } from '../../domain/cloudFormat';
+import { Mark, listMarkedPages, listPageDays } from '../../domain/summary';
+import {
+  countQueuedEntries,
+  selectQueuedCount,
+  selectQueuedRecords,
+} from '../../store/syncSelectors';
+import { coalesce } from '../../utils/coalesce';
+
+const MAX_CONCURRENT_WRITES = 50;
+
+/*
+ * Each phase is sent before the next. Other devices then learn of a switched-off
+ * rule before its withdrawals, and of a finished challenge before its successor.
+ */
+const RECORD_PHASES = [
+  { collection: 'habits', includes: () => true },
+  { collection: 'rules', includes: () => true },
+  {
+    collection: 'challenges',
+    includes: record => record.deleted || record.status !== 'active',
+  },
+  { collection: 'challenges', includes: () => true },
+];
+
+/** Uploads the queued records and entries of `userId`. */
+export const createPusher = ({
+  userId,
+  database,
+  cloudRepository,
+  canPush,
+  receiveChanges,
+  onProgress,
+}) => {
+  // The JSON of each version that the server refused. An edit or a merge makes a new version.
+  const refusedVersions = new Set();
+
+  const isRefused = document =>
+    refusedVersions.size > 0 && refusedVersions.has(JSON.stringify(document));
+
+  const listEntryDocuments = ({ state, getEntry }) => {
+    const documents = [];
+    for (const [habitId, summary] of Object.entries(state.summaries)) {
+      const pages =
+        countQueuedEntries(summary) > 0
+          ? listMarkedPages(summary, Mark.QUEUED)
+          : [];
+      for (const page of pages.reverse()) {
+        documents.push(
+          ...listPageDays(summary, page, Mark.QUEUED)
+            .map(day => toEntryDocument(getEntry(habitId, day), userId))
+            .filter(document => !isRefused(document)),
+        );
+        if (documents.length >= MAX_CONCURRENT_WRITES) {
+          return documents;
+        }
+      }
+    }
+    return documents;
+  };
+
+  const selectBatch = transaction => {
+    for (const { collection, includes } of RECORD_PHASES) {
+      const documents = selectQueuedRecords(transaction.state, collection)
+        .filter(includes)
+        .map(toRecordDocument)
+        .filter(document => !isRefused(document))
+        .slice(0, MAX_CONCURRENT_WRITES);
+      if (documents.length > 0) {
+        return { collection, documents };
+      }
+    }
+    return {
+      collection: 'entries',
+      documents: listEntryDocuments(transaction),
+    };
+  };
+
+  /** Resolves to the server's version afterwards, or null if that is unknown. */
+  const sendDocument = async (collection, document) => {
+    try {
+      await cloudRepository.writeDocument(collection, document);
+      return document;
+    } catch {
+      // If the write was stale, merging the server's version makes one that is not.
+      refusedVersions.add(JSON.stringify(document));
+      return cloudRepository
+        .readDocument(collection, document.id)
+        .catch(() => null);
+    }
+  };
+
+  /** Resolves to true when it stops because all that is still queued has been refused. */
+  const pushQueue = coalesce(async () => {
+    while (canPush()) {
+      const { collection, documents, queuedCount } = await database.query(
+        transaction => ({
+          ...selectBatch(transaction),
+          queuedCount: selectQueuedCount(transaction.state),
+        }),
+      );
+      if (!canPush()) {
+        break;
+      }
+      if (documents.length === 0) {
+        return queuedCount > 0;
+      }
+      const serverDocuments = await Promise.all(
+        documents.map(document => sendDocument(collection, document)),
+      );
+      await receiveChanges({
+        collection,
+        documents: serverDocuments.filter(Boolean),
+      });
+      onProgress(documents.length);
+    }
+    return false;
+  });
+
+  return { pushQueue, forgetRefusals: () => refusedVersions.clear() };
+};
