@@ -61,7 +61,8 @@ const toZipError = (error, file) => {
   }
   if (error.details?.line !== undefined) {
     const { line, value } = error.details;
-    return new ImportError('unreadableZipLine', { file, line, value });
+    const code = value === '' ? 'emptyZipCell' : 'unreadableZipLine';
+    return new ImportError(code, { file, line, value });
   }
   return error;
 };

@@ -234,6 +234,11 @@ describe('a zip is refused', () => {
         value: '2024-02-30',
       },
     ],
+    [
+      'with an empty date',
+      { ...FILES, [FERNS_PATH]: 'Date,Value\n,2\n' },
+      { code: 'emptyZipCell', file: FERNS_PATH, line: 2, value: '' },
+    ],
   ])('%s', async (_, files, expectedError) => {
     expect(await readError(buildZip(files))).toEqual(expectedError);
   });
