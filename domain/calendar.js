@@ -2,6 +2,7 @@ import { DAY_MS } from './days';
 
 export const MINUTE_MS = 60000;
 export const DAY_MINUTES = 1440;
+export const MAX_DAY_END_HOUR = 6;
 export const TIME_OF_DAY_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 /** Converts `HH:mm` to minutes since midnight. */

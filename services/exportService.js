@@ -15,6 +15,9 @@ import {
   selectOrderedHabits,
   selectSummary,
 } from '../store/selectors';
+import { splitIntoChunks } from '../utils/collections';
+
+const PAGES_PER_PART = 40;
 
 const listResolvedChallenges = (state, habit, time) =>
   selectChallengeEvaluations(state, habit, time.today).map(evaluation =>
@@ -68,7 +71,13 @@ export const createExportService = ({
         .map(toExportedRecord),
       undone,
     });
-    return [`${records.slice(0, -1)},"entries":[`, ...entryParts, ']}'];
+    return [
+      `${records.slice(0, -1)},"entries":[`,
+      ...splitIntoChunks(entryParts, PAGES_PER_PART).map(chunk =>
+        chunk.join(''),
+      ),
+      ']}',
+    ];
   };
 
   return {

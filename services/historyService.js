@@ -1,5 +1,5 @@
+import { toSearchableNote } from '../domain/noteSearch';
 import { Mark, getPage, listMarkedPages } from '../domain/summary';
-import { foldText } from '../domain/text';
 import { selectOrderedHabits, selectSummary } from '../store/selectors';
 import { splitIntoChunks } from '../utils/collections';
 import { createYielder } from '../utils/timeSlices';
@@ -8,9 +8,22 @@ const SCAN_CHUNK_PAGES = 200;
 
 const hasNote = entry => entry.note !== null;
 
+/** Returns the pages that hold a note, of all habits, most recent first. */
+const listNotedPages = state =>
+  selectOrderedHabits(state)
+    .flatMap(({ id: habitId }) => {
+      const summary = selectSummary(state, habitId);
+      return listMarkedPages(summary, Mark.NOTED).map(page => ({
+        habitId,
+        page,
+        masks: summary[page],
+      }));
+    })
+    .sort((left, right) => right.page - left.page);
+
 /** Reads the entries that summaries do not hold: notes, efforts and sources. */
 export const createHistoryService = ({ store, database }) => {
-  /** Calls `visit(entries)` for each of `pages`, given as `{ habitId, page }`, without blocking the screen. */
+  /** Calls `visit(entries, page)` for each of `pages`, given as `{ habitId, page }`, without blocking the screen. */
   const scanPages = async (pages, visit, onProgress) => {
     const yieldIfDue = createYielder(onProgress);
     let visitedCount = 0;
@@ -18,8 +31,8 @@ export const createHistoryService = ({ store, database }) => {
       const entriesByPage = await database.query(({ listPageEntries }) =>
         chunk.map(({ habitId, page }) => listPageEntries(habitId, page)),
       );
-      for (const entries of entriesByPage) {
-        visit(entries);
+      for (const [index, entries] of entriesByPage.entries()) {
+        visit(entries, chunk[index]);
         visitedCount += 1;
         await yieldIfDue(visitedCount / pages.length);
       }
@@ -53,33 +66,30 @@ export const createHistoryService = ({ store, database }) => {
       ),
 
     /**
-     * Reads every note for `searchNotes`, most recent pages first. `onNotes`
-     * receives the notes read so far, so results can show before the scan ends.
+     * Returns `readNotes(onPartialNotes)`, which resolves to every note in the form
+     * that `searchNotes` takes. A later call reads only the pages that have changed.
      */
-    async readAllNotes(onNotes) {
-      const state = store.getState();
-      const pages = selectOrderedHabits(state)
-        .flatMap(({ id: habitId }) =>
-          listMarkedPages(selectSummary(state, habitId), Mark.NOTED).map(
-            page => ({ habitId, page }),
-          ),
-        )
-        .sort((left, right) => right.page - left.page);
-      const notes = [];
-      const collectNotes = entries =>
-        entries
-          .filter(hasNote)
-          .forEach(({ habitId, day, note, effort }) =>
-            notes.push({
-              habitId,
-              day,
-              note,
-              effort,
-              foldedNote: foldText(note),
-            }),
-          );
-      await scanPages(pages, collectNotes, () => onNotes?.([...notes]));
-      return notes;
+    createNoteReader() {
+      // A write to a page replaces its masks, so they identify the page's version.
+      const notesByMasks = new WeakMap();
+
+      const storeNotes = (entries, { masks }) =>
+        notesByMasks.set(masks, entries.filter(hasNote).map(toSearchableNote));
+
+      return async onPartialNotes => {
+        const pages = listNotedPages(store.getState());
+        const collectNotes = () =>
+          pages
+            .flatMap(({ masks }) => notesByMasks.get(masks) ?? [])
+            .sort((left, right) => right.day - left.day);
+        const unreadPages = pages.filter(
+          ({ masks }) => !notesByMasks.has(masks),
+        );
+        await scanPages(unreadPages.slice(0, SCAN_CHUNK_PAGES), storeNotes);
+        onPartialNotes?.(collectNotes());
+        await scanPages(unreadPages.slice(SCAN_CHUNK_PAGES), storeNotes);
+        return collectNotes();
+      };
     },
   };
 };

@@ -32,6 +32,29 @@ const conflictsWithRunningChallenge = ({ state, today }, habit, challenge) =>
     ({ status }) => status === 'active',
   );
 
+/** Not every tracker's file tells a slip from a completion, so days never merge across kinds. */
+const omitKindConflicts = (content, habits) => {
+  const conflicts = content.bundles.filter(({ habit }) => {
+    const local = habits[findRestorableId(habits, habit.id)];
+    return content.format !== 'amble' && local && local.kind !== habit.kind;
+  });
+  if (conflicts.length === 0) {
+    return content;
+  }
+  return {
+    ...content,
+    bundles: content.bundles.filter(bundle => !conflicts.includes(bundle)),
+    warnings: [
+      ...content.warnings,
+      {
+        code: 'otherKind',
+        count: conflicts.length,
+        name: conflicts[0].habit.name,
+      },
+    ],
+  };
+};
+
 export const createImportService = ({
   store,
   database,
@@ -114,11 +137,12 @@ export const createImportService = ({
     async previewImport(bytes, { dateOrder, onProgress } = {}) {
       const { readImportFile } =
         await import('../domain/importing/readImportFile');
-      return readImportFile(bytes, {
+      const content = await readImportFile(bytes, {
         dateOrder,
         time: database.getTime(),
         reportProgress: createYielder(onProgress),
       });
+      return omitKindConflicts(content, store.getState().habits);
     },
 
     async applyImport({ bundles }, onProgress) {

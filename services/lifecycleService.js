@@ -74,6 +74,8 @@ export const createLifecycleService = ({
 
     handleBackground: publishChanges,
 
+    retryStorage: database.retryStorage,
+
     /** Resolves when the system may suspend the app again. */
     async handleBackgroundWake() {
       await database.waitUntilIdle();

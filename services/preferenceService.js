@@ -1,4 +1,4 @@
-import { selectActiveHabits } from '../store/selectors';
+import { selectActiveHabitIds } from '../store/selectors';
 
 /** Changes the layout and the settings, which stay on this device. */
 export const createPreferenceService = ({ database }) => {
@@ -8,12 +8,13 @@ export const createPreferenceService = ({ database }) => {
     );
 
   return {
-    /** Moves a habit to `toIndex` among the active habits. */
-    moveHabit: (habitId, toIndex) =>
+    /** Moves a habit by `offset` positions among the active habits. */
+    moveHabit: (habitId, offset) =>
       updateDocument('layout', state => {
-        const activeIds = selectActiveHabits(state)
-          .map(habit => habit.id)
-          .filter(id => id !== habitId);
+        const toIndex = selectActiveHabitIds(state).indexOf(habitId) + offset;
+        const activeIds = selectActiveHabitIds(state).filter(
+          id => id !== habitId,
+        );
         activeIds.splice(Math.max(toIndex, 0), 0, habitId);
         return {
           habitOrder: [...new Set([...activeIds, ...state.layout.habitOrder])],

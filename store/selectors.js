@@ -40,3 +40,14 @@ export const selectChallengeEvaluations = (state, habit, today) =>
     selectSummary(state, habit.id),
     today,
   );
+
+// Today selects these after every change, and a tap changes neither input.
+let activeIdsCache = {};
+
+export const selectActiveHabitIds = ({ habits, layout }) => {
+  if (activeIdsCache.habits !== habits || activeIdsCache.layout !== layout) {
+    const ids = selectActiveHabits({ habits, layout }).map(habit => habit.id);
+    activeIdsCache = { habits, layout, ids };
+  }
+  return activeIdsCache.ids;
+};

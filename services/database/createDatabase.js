@@ -163,6 +163,7 @@ export const createDatabase = ({ store, storage, clock }) => {
       setFlag('hasUnreadablePages', false);
       return buffer.flush();
     },
+    flush: buffer.flush,
     readRawValues: buffer.readAll,
     stop: buffer.stop,
   };
