@@ -26,6 +26,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: [
     'dist/',
     'test-results/',
@@ -52,6 +53,10 @@ module.exports = {
       rules: restrictImports(ENTRY_ONLY_DIRECTORIES),
     },
     { files: ['./index.js', 'platform/**'], rules: restrictImports(['dev']) },
+    {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    },
     {
       files: ['dev/**', '__tests__/**'],
       env: { browser: true, node: true },

@@ -1,0 +1,56 @@
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import MessageBar from './components/app/MessageBar';
+import RenderErrorBoundary from './components/app/RenderErrorBoundary';
+import StorageBanner from './components/app/StorageBanner';
+import StoreGate from './components/app/StoreGate';
+import DaySheetHost from './components/day/DaySheetHost';
+import { MotionProvider } from './context/MotionContext';
+import { RuntimeContext, useRuntime } from './context/RuntimeContext';
+import { ThemeProvider, defineStyles } from './context/ThemeContext';
+import { i18n } from './locales/i18n';
+import RootNavigator from './navigation/RootNavigator';
+
+const AppContent = () => {
+  const { trackEvent } = useRuntime();
+  return (
+    <GestureHandlerRootView style={useStyles().root}>
+      <StatusBar barStyle="light-content" />
+      <RenderErrorBoundary onError={() => trackEvent('render_error')}>
+        <StoreGate>
+          <DaySheetHost>
+            <RootNavigator />
+          </DaySheetHost>
+        </StoreGate>
+      </RenderErrorBoundary>
+      <StorageBanner />
+      <MessageBar />
+    </GestureHandlerRootView>
+  );
+};
+
+/** `runtime` comes from createRuntime. The entry point starts it. */
+const App = ({ runtime, textScale }) => (
+  <RuntimeContext value={runtime}>
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider textScale={textScale}>
+        <MotionProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppContent />
+          </SafeAreaProvider>
+        </MotionProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  </RuntimeContext>
+);
+
+const useStyles = defineStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));
+
+export default App;

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { defineStyles } from '../../context/ThemeContext';
+import { RADIUS } from '../../theme/metrics';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+
+export const SOURCE_ICONS = {
+  manual: 'gesture-tap',
+  time: 'clock-outline',
+  workout: 'run',
+  shortcut: 'link-variant',
+};
+
+const SourceBadge = ({ source }) => {
+  const { t } = useTranslation();
+  return (
+    <Row wraps>
+      <AppText variant="bodyBold" color="textSecondary">
+        {t('day.source')}
+      </AppText>
+      <Row style={useStyles().badge}>
+        <Icon name={SOURCE_ICONS[source]} size={16} color="accentText" />
+        <AppText testID="day-source" variant="captionBold" color="accentText">
+          {t(`day.sources.${source}`)}
+        </AppText>
+      </Row>
+    </Row>
+  );
+};
+
+const useStyles = defineStyles(({ colors }) => ({
+  badge: {
+    gap: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.panel,
+  },
+}));
+
+export default SourceBadge;

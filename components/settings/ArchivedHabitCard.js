@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../context/RuntimeContext';
+import PillButton from '../common/PillButton';
+import Row from '../common/Row';
+import Surface from '../common/Surface';
+import TextBlock from '../common/TextBlock';
+import DeleteHabitSheet from '../habit/DeleteHabitSheet';
+import EmojiTile from '../habit/EmojiTile';
+
+const ArchivedHabitCard = ({ habit }) => {
+  const { t } = useTranslation();
+  const { habitService, messageService } = useRuntime();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { name } = habit;
+
+  const restoreHabit = () => {
+    habitService.setArchived(habit.id, false);
+    messageService.showMessage(t('settings.archived.restored', { name }));
+  };
+
+  return (
+    <Surface>
+      <Row>
+        <EmojiTile habit={habit} />
+        <TextBlock title={name} />
+      </Row>
+      <Row wraps>
+        <PillButton
+          label={t('settings.archived.restore')}
+          aria-label={t('settings.archived.restoreNamed', { name })}
+          style={styles.action}
+          onPress={restoreHabit}
+        />
+        <PillButton
+          variant="secondary"
+          label={t('common.delete')}
+          aria-label={t('settings.archived.deleteNamed', { name })}
+          style={styles.action}
+          onPress={() => setIsDeleting(true)}
+        />
+      </Row>
+      {isDeleting && (
+        <DeleteHabitSheet habit={habit} onClose={() => setIsDeleting(false)} />
+      )}
+    </Surface>
+  );
+};
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+
+export default ArchivedHabitCard;

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getCurrentStreak } from '../../domain/streaks';
+import AppText from '../common/AppText';
+
+/** The streak, or the days free. `isProminent` is for the card that shows little else. */
+const StreakCount = ({ habit, summary, today, isProminent }) => {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={isProminent ? styles.prominent : styles.compact}>
+      <AppText variant={isProminent ? 'display' : 'heading'}>
+        {getCurrentStreak(habit, summary, today)}
+      </AppText>
+      <AppText variant={isProminent ? 'body' : 'caption'} color="textSecondary">
+        {t(`habit.streak.${habit.kind}`)}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  compact: { alignItems: 'center' },
+  prominent: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+    paddingHorizontal: 10,
+  },
+});
+
+export default StreakCount;

@@ -1,0 +1,55 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Gesture } from 'react-native-gesture-handler';
+import { useOpenDay } from '../context/DaySheetContext';
+import { useRuntime } from '../context/RuntimeContext';
+
+const LONG_PRESS_MS = 450;
+
+/**
+ * Returns the handlers that a card's dots share, and one long-press `gesture`
+ * for all of them, which costs less than a detector on each dot.
+ */
+export const useDayControls = habitId => {
+  const { t } = useTranslation();
+  const { entryService } = useRuntime();
+  const openHabitDay = useOpenDay();
+  const touch = useRef({ day: null, isLongPress: false });
+
+  return useMemo(() => {
+    const openDay = day => openHabitDay(habitId, day);
+
+    const gesture = Gesture.LongPress()
+      .runOnJS(true)
+      .minDuration(LONG_PRESS_MS)
+      .onStart(() => {
+        if (touch.current.day !== null) {
+          touch.current.isLongPress = true;
+          openDay(touch.current.day);
+        }
+      })
+      .onFinalize(() => {
+        // The press event that ends this touch may still follow.
+        const endedTouch = touch.current;
+        setTimeout(() =>
+          Object.assign(endedTouch, { day: null, isLongPress: false }),
+        );
+      });
+
+    return {
+      gesture,
+      openDay,
+      accessibilityActions: [{ name: 'openDay', label: t('day.open') }],
+      touchDay(day) {
+        touch.current = { day, isLongPress: false };
+      },
+      /** Toggles the day, unless the press ends a long press. Returns whether it did. */
+      pressDay(day) {
+        if (!touch.current.isLongPress) {
+          entryService.toggleDay(habitId, day);
+        }
+        return !touch.current.isLongPress;
+      },
+    };
+  }, [t, entryService, openHabitDay, habitId]);
+};

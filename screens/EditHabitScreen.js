@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmSheet from '../components/common/ConfirmSheet';
+import Page from '../components/common/Page';
+import PillButton from '../components/common/PillButton';
+import HabitForm from '../components/habit/HabitForm';
+import LeaveGuard from '../components/habit/LeaveGuard';
+import { useRuntime } from '../context/RuntimeContext';
+import { useHabitForm } from '../hooks/useHabitForm';
+import { useRouteHabit } from '../hooks/useRouteHabit';
+import { useStoreValue } from '../hooks/useStoreValue';
+import { selectCardLayout } from '../store/selectors';
+import { pickChangedFields } from '../utils/collections';
+
+const HabitEditor = ({ habit, onClose }) => {
+  const { t } = useTranslation();
+  const { habitService } = useRuntime();
+  const cardLayout = useStoreValue(state => selectCardLayout(state, habit.id));
+  const [initialValues] = useState({ ...habit, cardLayout });
+  const [isChangingKind, setIsChangingKind] = useState(false);
+  const isSaved = useRef(false);
+
+  // Only changed fields are written, so edits that sync brings in meanwhile survive.
+  const saveHabit = values => {
+    isSaved.current = true;
+    habitService.updateHabit(
+      habit.id,
+      pickChangedFields(values, initialValues),
+    );
+    onClose();
+  };
+
+  const { formik, nameRef, submitForm } = useHabitForm(initialValues, values =>
+    values.kind === initialValues.kind
+      ? saveHabit(values)
+      : setIsChangingKind(true),
+  );
+
+  return (
+    <Page
+      title={t('habit.form.editTitle')}
+      onBack={onClose}
+      actions={
+        <PillButton
+          variant="header"
+          label={t('common.save')}
+          onPress={submitForm}
+        />
+      }
+    >
+      <HabitForm formik={formik} nameRef={nameRef} habitId={habit.id} />
+      <LeaveGuard isDirty={formik.dirty} isSaved={() => isSaved.current} />
+      {isChangingKind && (
+        <ConfirmSheet
+          title={t('habit.form.changeKindTitle')}
+          body={t(`habit.form.changeKindBody.${formik.values.kind}`)}
+          confirmLabel={t('habit.form.changeKind')}
+          onConfirm={() => saveHabit(formik.values)}
+          onClose={() => setIsChangingKind(false)}
+        />
+      )}
+    </Page>
+  );
+};
+
+const EditHabitScreen = ({ navigation }) => {
+  const { habit } = useRouteHabit();
+  return habit ? (
+    <HabitEditor habit={habit} onClose={navigation.goBack} />
+  ) : null;
+};
+
+export default EditHabitScreen;
