@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Amble</title>
+    <link rel="icon" href="../assets/icon/icon.svg" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <script type="module" src="./index.js"></script>
+  </body>
+</html>

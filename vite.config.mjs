@@ -1,0 +1,70 @@
+import { transformAsync } from '@babel/core';
+import { defineConfig } from 'vite';
+
+const APP_SOURCE = /^(?!.*\/node_modules\/)[^\0]*\.js$/;
+const GESTURE_LIBRARIES =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/;
+
+// Libraries ship their own browser builds as .web.js files. The app has none.
+const extensions = ['.web.js', '.mjs', '.js', '.json'];
+const alias = [{ find: /^react-native$/, replacement: 'react-native-web' }];
+const moduleTypes = { '.js': 'jsx' };
+
+const transformWithBabel = pathPattern => ({
+  name: 'jsx-and-worklets',
+  enforce: 'pre',
+  transform: {
+    filter: { id: pathPattern },
+    async handler(source, filename) {
+      const { code, map } = await transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        plugins: [
+          ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
+          'react-native-worklets/plugin',
+        ],
+      });
+      return { code, map };
+    },
+  },
+});
+
+export default defineConfig(({ mode }) => {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode === 'development'),
+  };
+  return {
+    root: 'dev',
+    cacheDir: '../node_modules/.vite',
+    clearScreen: false,
+    define,
+    resolve: { alias, extensions },
+    plugins: [
+      transformWithBabel(APP_SOURCE),
+      transformWithBabel(GESTURE_LIBRARIES),
+    ],
+    optimizeDeps: {
+      include: ['react/jsx-runtime'],
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions },
+        transform: { define },
+        plugins: [transformWithBabel(GESTURE_LIBRARIES)],
+      },
+    },
+    server: { host: '127.0.0.1' },
+    preview: { host: '127.0.0.1' },
+    build: {
+      outDir: '../dist/preview',
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 2000,
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
+    },
+  };
+});
