@@ -27,10 +27,10 @@ export const runTool = (command, args) =>
     );
   });
 
-/** Resolves to the path of the output, which is reused until a source or a flag changes. */
+/** Resolves to the path of the output, which is reused until a source, a flag or PATH changes. */
 const compileSources = async (compiler, sources, flags, extension = '') => {
   const hash = createHash('sha256')
-    .update([...flags, ...sources.map(readText)].join('\0'))
+    .update([process.env.PATH, ...flags, ...sources.map(readText)].join('\0'))
     .digest('hex');
   const outputPath = path.join(OUTPUT_DIRECTORY, `${hash}${extension}`);
   if (!fs.existsSync(outputPath)) {
