@@ -27,6 +27,7 @@ const buildSchedule = (
     time,
     weekdays.map(weekday => (weekday + dayShift) % 7),
     {
+      habitId: habit.id,
       title: `${habit.emoji} ${habit.name}`,
       body,
       skipDates: [...new Set(skipDates)],
