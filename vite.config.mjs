@@ -3,12 +3,21 @@ import { defineConfig } from 'vite';
 
 const APP_SOURCE = /^(?!.*\/node_modules\/)[^\0]*\.js$/;
 const GESTURE_LIBRARIES =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/;
+  /node_modules\/react-native-(gesture-handler|reorderable-list)\/.*\.js$/;
 
 // Libraries ship their own browser builds as .web.js files. The app has none.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
 const alias = [{ find: /^react-native$/, replacement: 'react-native-web' }];
 const moduleTypes = { '.js': 'jsx' };
+
+// The browser parses separate chunks in parallel, off the main thread.
+const LIBRARY_CHUNKS = [
+  'react-dom',
+  'react-native-web',
+  '@react-native-vector-icons/common',
+  'react-native-reanimated',
+  'react-native-gesture-handler',
+];
 
 const transformWithBabel = pathPattern => ({
   name: 'jsx-and-worklets',
@@ -23,7 +32,7 @@ const transformWithBabel = pathPattern => ({
         sourceMaps: true,
         plugins: [
           ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
-          'react-native-worklets/plugin',
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
         ],
       });
       return { code, map };
@@ -63,6 +72,17 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: 2000,
       rolldownOptions: {
         moduleTypes,
+        output: {
+          codeSplitting: {
+            groups: [
+              ...LIBRARY_CHUNKS.map(name => ({
+                name,
+                test: `node_modules/${name}/`,
+              })),
+              { name: 'start', tags: ['$initial'] },
+            ],
+          },
+        },
         checks: { moduleLevelDirective: false, bundlerTimings: false },
       },
     },

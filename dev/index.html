@@ -6,6 +6,18 @@
     <meta name="color-scheme" content="light dark" />
     <title>Amble</title>
     <link rel="icon" href="../assets/icon/icon.svg" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/DMSans-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/DMSans-Bold.ttf"
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,45 +1,33 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Mark, getDayState, hasMark } from '../domain/summary';
+import { i18n } from '../locales/i18n';
 import { getOrInsert } from '../utils/collections';
 import { useDateFormatter } from './useDateFormatter';
 import { useHabitTones } from './useHabitTones';
 
+// Every dot repeats the same few words, and a lookup costs less than a translation.
+const wordsByKey = new Map();
+
+const translateOnce = key => getOrInsert(wordsByKey, key, () => i18n.t(key));
+
 /** Returns `describeDay(day)`: the props that draw one day, with its spoken `label`. */
 export const useDayDescriber = ({ habit, summary, today }) => {
-  const { t } = useTranslation();
   const { formatDay } = useDateFormatter();
   const { tone } = useHabitTones(habit);
   const { name, kind } = habit;
 
-  const getLabel = useMemo(() => {
-    const labelCache = new Map();
-    return (day, state, hasNote) =>
-      getOrInsert(labelCache, `${day}/${state}/${hasNote}`, () =>
-        t(hasNote ? 'day.labelWithNote' : 'day.label', {
-          name,
-          date:
-            day === today
-              ? t('day.todayDate', { date: formatDay(day) })
-              : formatDay(day),
-          state: getOrInsert(labelCache, state, () =>
-            t(`day.states.${kind}.${state}`),
-          ),
-        }),
-      );
-  }, [t, formatDay, name, kind, today]);
-
   return day => {
     const state = getDayState(summary, day, today);
     const hasNote = hasMark(summary, day, Mark.NOTED);
-    return {
-      day,
-      state,
-      hasNote,
-      kind,
-      tone,
-      isToday: day === today,
-      label: getLabel(day, state, hasNote),
-    };
+    const isToday = day === today;
+    const label = [
+      name,
+      isToday && translateOnce('day.today'),
+      formatDay(day),
+      translateOnce(`day.states.${kind}.${state}`),
+      hasNote && translateOnce('day.hasNote'),
+    ]
+      .filter(Boolean)
+      .join(', ');
+    return { day, state, hasNote, kind, tone, isToday, label };
   };
 };

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '../components/common/Page';
-import PillButton from '../components/common/PillButton';
 import Segments from '../components/forms/Segments';
-import HabitForm from '../components/habit/HabitForm';
+import HabitFormPage from '../components/habit/HabitFormPage';
 import LeaveGuard from '../components/habit/LeaveGuard';
 import TemplateList from '../components/habit/TemplateList';
 import { useRuntime } from '../context/RuntimeContext';
@@ -28,40 +27,33 @@ const AddHabitScreen = ({ navigation, route }) => {
     }
   };
 
-  const { formik, nameRef, submitForm } = useHabitForm(
+  const form = useHabitForm(
     { ...getHabitDefaults(today), cardLayout: 'week' },
     addHabit,
   );
-  const isWriting = segment === 'write';
+  const pageProps = { title: t('habit.add'), onBack: navigation.goBack };
+  const segments = (
+    <Segments
+      label={t('habit.form.source')}
+      values={['pick', 'write']}
+      value={segment}
+      getLabel={option => t(`habit.empty.${option}`)}
+      onChange={setSegment}
+    />
+  );
 
   return (
-    <Page
-      title={t('habit.add')}
-      onBack={navigation.goBack}
-      actions={
-        isWriting && (
-          <PillButton
-            variant="header"
-            label={t('common.save')}
-            onPress={submitForm}
-          />
-        )
-      }
-    >
-      <Segments
-        label={t('habit.form.source')}
-        values={['pick', 'write']}
-        value={segment}
-        getLabel={option => t(`habit.empty.${option}`)}
-        onChange={setSegment}
-      />
-      {isWriting ? (
-        <HabitForm formik={formik} nameRef={nameRef} />
+    <>
+      {segment === 'write' ? (
+        <HabitFormPage {...pageProps} lead={segments} form={form} />
       ) : (
-        <TemplateList onPick={addHabit} />
+        <Page {...pageProps}>
+          {segments}
+          <TemplateList onPick={addHabit} />
+        </Page>
       )}
-      <LeaveGuard isDirty={formik.dirty} isSaved={() => isSaved.current} />
-    </Page>
+      <LeaveGuard isDirty={form.formik.dirty} isSaved={() => isSaved.current} />
+    </>
   );
 };
 

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../components/common/ConfirmSheet';
-import Page from '../components/common/Page';
-import PillButton from '../components/common/PillButton';
-import HabitForm from '../components/habit/HabitForm';
+import HabitFormPage from '../components/habit/HabitFormPage';
 import LeaveGuard from '../components/habit/LeaveGuard';
 import { useRuntime } from '../context/RuntimeContext';
 import { useHabitForm } from '../hooks/useHabitForm';
@@ -30,25 +28,21 @@ const HabitEditor = ({ habit, onClose }) => {
     onClose();
   };
 
-  const { formik, nameRef, submitForm } = useHabitForm(initialValues, values =>
+  const form = useHabitForm(initialValues, values =>
     values.kind === initialValues.kind
       ? saveHabit(values)
       : setIsChangingKind(true),
   );
 
+  const { formik } = form;
+
   return (
-    <Page
-      title={t('habit.form.editTitle')}
-      onBack={onClose}
-      actions={
-        <PillButton
-          variant="header"
-          label={t('common.save')}
-          onPress={submitForm}
-        />
-      }
-    >
-      <HabitForm formik={formik} nameRef={nameRef} habitId={habit.id} />
+    <>
+      <HabitFormPage
+        title={t('habit.form.editTitle')}
+        form={form}
+        onBack={onClose}
+      />
       <LeaveGuard isDirty={formik.dirty} isSaved={() => isSaved.current} />
       {isChangingKind && (
         <ConfirmSheet
@@ -59,7 +53,7 @@ const HabitEditor = ({ habit, onClose }) => {
           onClose={() => setIsChangingKind(false)}
         />
       )}
-    </Page>
+    </>
   );
 };
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Heading from './Heading';
 import TrailArt from './TrailArt';
@@ -6,7 +7,7 @@ import TrailArt from './TrailArt';
 /** `children` are the actions on offer. */
 const EmptyState = ({ title, body, children }) => (
   <View style={styles.container}>
-    <TrailArt />
+    {!useTheme().isLargeText && <TrailArt />}
     <Heading variant="title" isCentered style={styles.title}>
       {title}
     </Heading>

@@ -24,7 +24,7 @@ const DetailActions = ({ habit, onArchived }) => {
 
   const archiveHabit = () => {
     habitService.setArchived(habitId, true);
-    messageService.showMessage(t('habit.archived', { name: habit.name }), {
+    messageService.showMessage(t('habit.archived'), {
       label: t('common.undo'),
       onPress: () => habitService.setArchived(habitId, false),
     });

@@ -71,7 +71,7 @@ const TrendCharts = ({ habit, trend, description }) => {
           <LineChart
             {...chartProps}
             yKey="effort"
-            yDomain={[0, EFFORTS.length - 1]}
+            yDomain={[-0.5, EFFORTS.length - 1]}
             connectNulls
             labelStrategy="skip"
             formatYLabel={level =>

@@ -7,7 +7,7 @@ const DeleteHabitSheet = ({ habit: { id, name }, onClose }) => {
   const { habitService, messageService } = useRuntime();
   const deleteHabit = () => {
     habitService.deleteHabit(id);
-    messageService.showMessage(t('habit.deleted', { name }));
+    messageService.showMessage(t('habit.deleted'));
   };
   return (
     <ConfirmSheet

@@ -9,20 +9,18 @@ import { getControlProps, getTextFieldProps } from '../forms/formikProps';
 import SegmentsField from '../forms/SegmentsField';
 import TextField from '../forms/TextField';
 import ToggleRow from '../forms/ToggleRow';
-import CardPreview from '../today/CardPreview';
 import ColorField from './ColorField';
 import EmojiField from './EmojiField';
 import GoalField from './GoalField';
 import ReminderFields from './ReminderFields';
 
 /** The fields of a habit. `formik` and `nameRef` come from useHabitForm. */
-const HabitForm = ({ formik, nameRef, habitId }) => {
+const HabitForm = ({ formik, nameRef }) => {
   const { t } = useTranslation();
   const today = useStoreValue(state => state.today);
   const { kind, startDate } = formik.values;
   return (
     <>
-      <CardPreview habitId={habitId} values={formik.values} />
       <Surface>
         <TextField
           {...getTextFieldProps(formik, 'name')}

@@ -17,7 +17,7 @@ const ArchivedHabitCard = ({ habit }) => {
 
   const restoreHabit = () => {
     habitService.setArchived(habit.id, false);
-    messageService.showMessage(t('settings.archived.restored', { name }));
+    messageService.showMessage(t('settings.archived.restored'));
   };
 
   return (

@@ -2,15 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthRange, getWeekday, listDays } from '../../domain/days';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDayDescriber } from '../../hooks/useDayDescriber';
+import { useHabit } from '../../hooks/useHabit';
 import DayToggle from '../day/DayToggle';
 import MonthGrid from '../day/MonthGrid';
 import StreakCount from './StreakCount';
 
-/** The dots of a card in its layout. Each layout has one for today. */
-const CardDays = ({ habitState, cardLayout, controls }) => {
+/** The dots of a card in its layout. With numbers hidden, a streak card shows the week. */
+const CardDays = ({ habit, cardLayout, controls }) => {
   const { formatWeekdayLetter } = useDateFormatter();
-  const describeDay = useDayDescriber(habitState);
-  const { today, settings } = habitState;
+  const { summary, today, settings } = useHabit(habit.id);
+  const describeDay = useDayDescriber({ habit, summary, today });
 
   const renderDay = (day, number) => (
     <DayToggle
@@ -31,11 +32,11 @@ const CardDays = ({ habitState, cardLayout, controls }) => {
       />
     );
   }
-  if (cardLayout === 'streak') {
+  if (cardLayout === 'streak' && !settings.hideNumbers) {
     return (
       <View style={styles.row}>
         <View style={styles.streak}>
-          {!settings.hideNumbers && <StreakCount {...habitState} isProminent />}
+          <StreakCount habit={habit} isProminent />
         </View>
         {renderDay(today)}
       </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useStoreValue } from '../../hooks/useStoreValue';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
@@ -8,13 +9,13 @@ import EmojiTile from '../habit/EmojiTile';
 import GoalProgress from './GoalProgress';
 import StreakCount from './StreakCount';
 
-/** `habitState` is the result of useHabit. Without `onOpen` the title is not pressable. */
-const CardHeader = ({ habitState, cardLayout, handle, onOpen }) => {
+/** Without `onOpen` the title is not pressable. */
+const CardHeader = ({ habit, cardLayout, handle, onOpen }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { habit, settings } = habitState;
+  const hideNumbers = useStoreValue(state => state.settings.hideNumbers);
   const showsDaysFree =
-    habit.kind === 'break' && cardLayout !== 'streak' && !settings.hideNumbers;
+    habit.kind === 'break' && cardLayout !== 'streak' && !hideNumbers;
   const title = (
     <>
       <EmojiTile habit={habit} />
@@ -22,7 +23,7 @@ const CardHeader = ({ habitState, cardLayout, handle, onOpen }) => {
         <AppText testID={onOpen && 'habit-name'} variant="label">
           {habit.name}
         </AppText>
-        {!settings.hideNumbers && <GoalProgress {...habitState} />}
+        {!hideNumbers && <GoalProgress habit={habit} />}
       </View>
     </>
   );
@@ -40,11 +41,11 @@ const CardHeader = ({ habitState, cardLayout, handle, onOpen }) => {
         ) : (
           <View style={styles.title}>{title}</View>
         )}
-        {showsDaysFree && !isLargeText && <StreakCount {...habitState} />}
+        {showsDaysFree && !isLargeText && <StreakCount habit={habit} />}
         {handle ?? <View style={styles.spacer} />}
       </View>
       {showsDaysFree && isLargeText && (
-        <StreakCount {...habitState} isProminent />
+        <StreakCount habit={habit} isProminent />
       )}
     </>
   );

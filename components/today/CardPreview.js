@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useHabit } from '../../hooks/useHabit';
 import CardDays from './CardDays';
 import CardHeader from './CardHeader';
 import CardSurface from './CardSurface';
 
-/** The card as the form's `values` would draw it, with the days of `habitId` if given. */
-const CardPreview = ({ habitId, values: { cardLayout, ...fields } }) => {
+/** The card as a form's `values` would draw it. An existing habit shows its real days. */
+const CardPreview = ({ values: { cardLayout, ...fields } }) => {
   const { t } = useTranslation();
   const habit = {
     ...fields,
     name: fields.name.trim() || t('habit.form.previewName'),
   };
-  const habitState = { ...useHabit(habitId), habit };
   return (
     <CardSurface
       accessible
@@ -19,8 +17,8 @@ const CardPreview = ({ habitId, values: { cardLayout, ...fields } }) => {
       aria-label={t('habit.form.preview')}
       habit={habit}
     >
-      <CardHeader habitState={habitState} cardLayout={cardLayout} />
-      <CardDays habitState={habitState} cardLayout={cardLayout} />
+      <CardHeader habit={habit} cardLayout={cardLayout} />
+      <CardDays habit={habit} cardLayout={cardLayout} />
     </CardSurface>
   );
 };

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getGoalProgress } from '../../domain/goals';
+import { useHabit } from '../../hooks/useHabit';
 import { useHabitTones } from '../../hooks/useHabitTones';
 import AppText from '../common/AppText';
 import Meter from '../common/Meter';
 import Row from '../common/Row';
 
-const GoalProgress = ({ habit, summary, today, settings }) => {
+const GoalProgress = ({ habit }) => {
+  const { summary, today, settings } = useHabit(habit.id);
   const { t } = useTranslation();
   const { tone } = useHabitTones(habit);
   const { count, target } = getGoalProgress(

@@ -2,20 +2,18 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDayControls } from '../../hooks/useDayControls';
-import { useHabit } from '../../hooks/useHabit';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { selectCardLayout } from '../../store/selectors';
+import { selectCardLayout, selectHabit } from '../../store/selectors';
 import CardDays from './CardDays';
 import CardHeader from './CardHeader';
 import CardSurface from './CardSurface';
 import DragHandle from './DragHandle';
 
-/** Subscribes to one habit, so a tap redraws this card only. */
+/** The dots and the numbers subscribe to the habit's days themselves, so a tap redraws only them. */
 const HabitCard = ({ habitId, isSelected, onOpen, onReorder }) => {
-  const habitState = useHabit(habitId);
+  const habit = useStoreValue(state => selectHabit(state, habitId));
   const cardLayout = useStoreValue(state => selectCardLayout(state, habitId));
   const controls = useDayControls(habitId);
-  const { habit } = habitState;
   if (!habit) {
     return null;
   }
@@ -27,7 +25,7 @@ const HabitCard = ({ habitId, isSelected, onOpen, onReorder }) => {
       style={styles.card}
     >
       <CardHeader
-        habitState={habitState}
+        habit={habit}
         cardLayout={cardLayout}
         handle={
           <DragHandle habitId={habitId} name={habit.name} onTap={onReorder} />
@@ -36,11 +34,7 @@ const HabitCard = ({ habitId, isSelected, onOpen, onReorder }) => {
       />
       <GestureDetector gesture={controls.gesture} touchAction="pan-y">
         <View collapsable={false}>
-          <CardDays
-            habitState={habitState}
-            cardLayout={cardLayout}
-            controls={controls}
-          />
+          <CardDays habit={habit} cardLayout={cardLayout} controls={controls} />
         </View>
       </GestureDetector>
     </CardSurface>

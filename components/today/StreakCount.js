@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCurrentStreak } from '../../domain/streaks';
+import { useHabit } from '../../hooks/useHabit';
 import AppText from '../common/AppText';
 
 /** The streak, or the days free. `isProminent` is for the card that shows little else. */
-const StreakCount = ({ habit, summary, today, isProminent }) => {
+const StreakCount = ({ habit, isProminent }) => {
+  const { summary, today } = useHabit(habit.id);
   const { t } = useTranslation();
   return (
     <View accessible style={isProminent ? styles.prominent : styles.compact}>
