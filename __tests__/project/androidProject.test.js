@@ -137,6 +137,8 @@ describe('the Android manifest', () => {
     const rules = parseReferencedXml(application.getAttribute(attributeName));
     const [section] = listElements(rules, tagName);
     expect(application.getAttribute('android:allowBackup')).toBe('true');
+    // AsyncStorage creates its files under the directory of Context.getDatabasePath.
+    expect(listAttributes(section, 'include', 'domain')).toEqual(['database']);
     expect(listAttributes(section, 'include', 'path')).toEqual([
       'async-storage/databases/amble/',
     ]);

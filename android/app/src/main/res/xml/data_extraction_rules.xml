@@ -2,9 +2,9 @@
 <!-- Android 12 and later. Everything that is not included, such as the sign-in, is left out. -->
 <data-extraction-rules>
     <cloud-backup>
-        <include domain="file" path="async-storage/databases/amble/" />
+        <include domain="database" path="async-storage/databases/amble/" />
     </cloud-backup>
     <device-transfer>
-        <include domain="file" path="async-storage/databases/amble/" />
+        <include domain="database" path="async-storage/databases/amble/" />
     </device-transfer>
 </data-extraction-rules>
