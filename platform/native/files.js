@@ -1,7 +1,8 @@
+/* global atob */
 import {
   CachesDirectoryPath,
   appendFile,
-  readFile,
+  read,
   stat,
   unlink,
   writeFile,
@@ -13,6 +14,8 @@ import {
 } from '@react-native-documents/picker';
 import { strToU8 } from 'fflate';
 import Share from 'react-native-share';
+
+const CHUNK_BYTES = 256 * 1024;
 
 const pickDocument = async () => {
   try {
@@ -38,6 +41,16 @@ const copyToCache = async ({ uri }) => {
   return decodeURI(copy.localUri);
 };
 
+/** Reads in chunks, because a large file as one Base64 string exceeds Android's heap limit. */
+const readBytes = async (path, byteCount) => {
+  const bytes = new Uint8Array(byteCount);
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
+    const binaryString = atob(await read(path, CHUNK_BYTES, offset, 'base64'));
+    bytes.set(strToU8(binaryString, true), offset);
+  }
+  return bytes;
+};
+
 export const files = {
   async pickFile(assertFileSize) {
     const document = await pickDocument();
@@ -48,9 +61,9 @@ export const files = {
     assertFileSize(document.size ?? 0);
     const path = await copyToCache(document);
     try {
-      assertFileSize((await stat(path)).size);
-      // This library's 'ascii' is Latin-1: one character for each byte.
-      return strToU8(await readFile(path, 'ascii'), true);
+      const { size } = await stat(path);
+      assertFileSize(size);
+      return await readBytes(path, size);
     } finally {
       await unlink(path);
     }
