@@ -22,7 +22,8 @@ const DateTimeInput = ({
   const { colors, scheme } = useTheme();
   const pickerProps = {
     mode,
-    value: toDate(timestamp),
+    // The iOS picker treats timestamp 0, which is the time 00:00, as unset.
+    value: toDate(timestamp === 0 ? 1 : timestamp),
     minimumDate: toDate(minTimestamp),
     maximumDate: toDate(maxTimestamp),
     timeZoneName: 'UTC',
