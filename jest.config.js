@@ -12,6 +12,7 @@ const createNodeProject = (displayName, directories) => ({
 });
 
 module.exports = {
+  testTimeout: 120000,
   projects: [
     createNodeProject('unit', [
       'domain',

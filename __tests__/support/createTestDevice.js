@@ -100,3 +100,9 @@ export const createTestDevice = async ({
   await device.restart();
   return device;
 };
+
+/** Resolves to `{ device, habitId }`. The default clock reads Monday 2026-06-01 12:00 in London. */
+export const createDeviceWithHabit = async ({ habit, ...options } = {}) => {
+  const device = await createTestDevice(options);
+  return { device, habitId: await device.addHabit(habit) };
+};

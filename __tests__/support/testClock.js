@@ -54,3 +54,14 @@ export const createTestClock = (initialLocalTime, initialTimeZone) => {
     },
   };
 };
+
+/** Zones with daylight saving at night, at midnight and by half an hour, and with extreme offsets. */
+export const TEST_ZONES = [
+  'Europe/Berlin',
+  'America/Chicago',
+  'America/Santiago',
+  'Australia/Lord_Howe',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
