@@ -1,32 +1,33 @@
 import {
   Timestamp,
   collection,
-  disableNetwork,
   doc,
-  enableNetwork,
-  getCountFromServer,
-  getDocFromServer,
-  getDocsFromServer,
+  getCount,
+  getDoc,
+  getDocs,
   limit,
-  onSnapshot,
   orderBy,
   query,
   serverTimestamp,
   setDoc,
   startAfter,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
+import { withTimeout } from '../utils/withTimeout';
+import { getSyncedAt, toDocument } from './cloudSnapshots';
 
-const toDocument = snapshot => {
-  const { syncedAt, ...document } = snapshot.data();
-  return document;
-};
+// React Native's fetch has no timeout of its own on Android.
+const REQUEST_TIMEOUT_MS = 20000;
 
-const getSyncedAt = snapshot => Math.floor(snapshot.get('syncedAt').toMillis());
+const sendRequest = request => withTimeout(request, REQUEST_TIMEOUT_MS);
 
-/** Reads and writes one account's documents. Times are the server's, in milliseconds. */
-export const createCloudRepository = (firestore, userId) => {
-  const getCollection = name => collection(firestore, 'users', userId, name);
+/**
+ * Reads and writes one account's documents through Firestore Lite, whose calls are
+ * plain requests that reject when offline or over quota. Times are the server's.
+ */
+export const createCloudRepository = (liteFirestore, userId) => {
+  const getCollection = name =>
+    collection(liteFirestore, 'users', userId, name);
 
   const queryChanges = (name, since, ...constraints) =>
     query(
@@ -37,36 +38,33 @@ export const createCloudRepository = (firestore, userId) => {
     );
 
   return {
-    setNetworkEnabled: isEnabled =>
-      isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
-
-    /** Does not settle while the server is unreachable or over quota. */
     writeDocument: (name, document) =>
-      setDoc(
-        doc(getCollection(name), document.id),
-        { ...document, syncedAt: serverTimestamp() },
-        { merge: true },
+      sendRequest(
+        setDoc(
+          doc(getCollection(name), document.id),
+          { ...document, syncedAt: serverTimestamp() },
+          { merge: true },
+        ),
       ),
 
     async readDocument(name, id) {
-      const snapshot = await getDocFromServer(doc(getCollection(name), id));
+      const snapshot = await sendRequest(getDoc(doc(getCollection(name), id)));
       return snapshot.exists() ? toDocument(snapshot) : null;
     },
 
     async countChanges(name, since) {
-      const snapshot = await getCountFromServer(queryChanges(name, since));
+      const snapshot = await sendRequest(getCount(queryChanges(name, since)));
       return snapshot.data().count;
     },
 
     /** Pass the previous page's `position` to continue after it. */
     async readChanges(name, since, pageSize, position) {
-      const { docs } = await getDocsFromServer(
-        queryChanges(
-          name,
-          since,
-          ...(position ? [startAfter(position)] : []),
-          limit(pageSize),
-        ),
+      const constraints = [
+        ...(position ? [startAfter(position)] : []),
+        limit(pageSize),
+      ];
+      const { docs } = await sendRequest(
+        getDocs(queryChanges(name, since, ...constraints)),
       );
       const last = docs[docs.length - 1];
       return {
@@ -76,43 +74,9 @@ export const createCloudRepository = (firestore, userId) => {
       };
     },
 
-    /**
-     * Calls `onChanges({ documents, cursor, isCurrent })` with what the server has
-     * confirmed. `cursor` is 0 unless the listener has every change up to it.
-     */
-    watchChanges(name, since, onChanges, onError) {
-      let latestSyncedAt = 0;
-      const handleSnapshot = snapshot => {
-        // A pending write has no server time yet, so it shows as removed.
-        const confirmed = snapshot
-          .docChanges({ includeMetadataChanges: true })
-          .filter(
-            change =>
-              change.type !== 'removed' &&
-              !change.doc.metadata.hasPendingWrites,
-          )
-          .map(change => change.doc);
-        for (const document of confirmed) {
-          latestSyncedAt = Math.max(latestSyncedAt, getSyncedAt(document));
-        }
-        const isCurrent = !snapshot.metadata.fromCache;
-        onChanges({
-          documents: confirmed.map(toDocument),
-          cursor: isCurrent ? latestSyncedAt : 0,
-          isCurrent,
-        });
-      };
-      return onSnapshot(
-        queryChanges(name, since),
-        { includeMetadataChanges: true },
-        handleSnapshot,
-        onError,
-      );
-    },
-
     async isAccountDeleted() {
-      const snapshot = await getDocFromServer(
-        doc(firestore, 'deletedUsers', userId),
+      const snapshot = await sendRequest(
+        getDoc(doc(liteFirestore, 'deletedUsers', userId)),
       );
       return snapshot.exists();
     },

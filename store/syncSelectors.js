@@ -34,7 +34,8 @@ export const selectSyncStatus = state => {
   if (state.sync.problem) {
     return 'error';
   }
-  return state.sync.isCaughtUp && selectQueuedCount(state) === 0
+  const { isCaughtUp, sentCount } = state.sync;
+  return isCaughtUp && sentCount === 0 && selectQueuedCount(state) === 0
     ? 'synced'
     : 'syncing';
 };

@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { emulators } from '../../firebase.json';
 import { createCloud } from '../../firebase/createCloud';
 import { projectId } from '../emulators.json';
@@ -14,10 +15,8 @@ export const createEmulatorCloud = ({ appName, persistence }) => {
     persistence,
   });
   connectAuthEmulator(cloud.auth, AUTH_EMULATOR_URL, { disableWarnings: true });
-  connectFirestoreEmulator(
-    cloud.firestore,
-    emulators.firestore.host,
-    emulators.firestore.port,
-  );
+  const { host, port } = emulators.firestore;
+  connectFirestoreEmulator(cloud.firestore, host, port);
+  connectLiteEmulator(cloud.liteFirestore, host, port);
   return cloud;
 };

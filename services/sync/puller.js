@@ -1,13 +1,15 @@
 import { RECORD_COLLECTIONS } from '../../domain/records';
+import { downloadBacklog } from './downloadBacklog';
 
 const COLLECTIONS = [...RECORD_COLLECTIONS, 'entries'];
 // Writes can become visible out of the order of their server times.
-export const CURSOR_OVERLAP_MS = 60000;
-const DOWNLOAD_PAGE_SIZE = 500;
+const CURSOR_OVERLAP_MS = 60000;
+// A listener retries an unreachable server without ever reporting an error.
+const STALL_TIMEOUT_MS = 20000;
 
 /**
- * Receives every collection's changes since its cursor, until the returned
- * function is called. `receiveChanges` resolves once a batch is merged.
+ * Receives every collection's changes since its cursor, until `stop` is
+ * called. `receiveChanges` resolves once a batch is merged.
  */
 export const startPuller = ({
   cloudRepository,
@@ -15,89 +17,98 @@ export const startPuller = ({
   getCursor,
   receiveChanges,
   onProgress,
-  onCurrentChange,
+  onCaughtUp,
   onError,
 }) => {
-  const currentCollections = new Set();
-  const subscriptions = [];
+  const isCurrentByCollection = {};
+  const unsubscribeByCollection = {};
   let isStopped = false;
+  let hasCaughtUp = false;
+  let stallTimer;
 
   const getSince = collection =>
     Math.max(0, getCursor(collection) - CURSOR_OVERLAP_MS);
 
+  const stop = () => {
+    isStopped = true;
+    clearTimeout(stallTimer);
+    Object.values(unsubscribeByCollection).forEach(unsubscribe =>
+      unsubscribe(),
+    );
+  };
+
   const reportError = error => {
     if (!isStopped) {
+      stop();
       onError(error);
     }
   };
 
-  /** A listener would deliver a large backlog at once. Pages keep taps responsive and can resume. */
-  const downloadBacklog = async collection => {
-    const since = getSince(collection);
-    const totalCount = await cloudRepository.countChanges(collection, since);
-    if (totalCount <= DOWNLOAD_PAGE_SIZE) {
+  const startStallTimer = () => {
+    stallTimer = setTimeout(
+      () =>
+        reportError(
+          new Error(`Listeners not current after ${STALL_TIMEOUT_MS} ms`),
+        ),
+      STALL_TIMEOUT_MS,
+    );
+  };
+
+  const setCurrent = (collection, isCurrent) => {
+    const areAllCurrent = () =>
+      COLLECTIONS.every(name => isCurrentByCollection[name]);
+    const wereAllCurrent = areAllCurrent();
+    isCurrentByCollection[collection] = isCurrent;
+    if (isStopped || areAllCurrent() === wereAllCurrent) {
       return;
     }
-    const startTime = await getServerTime();
-    let receivedCount = 0;
-    let page;
-    do {
-      page = await cloudRepository.readChanges(
-        collection,
-        since,
-        DOWNLOAD_PAGE_SIZE,
-        page?.position,
-      );
-      await receiveChanges({
-        collection,
-        documents: page.documents,
-        cursor: page.cursor,
-      });
-      if (isStopped) {
-        return;
-      }
-      receivedCount += page.documents.length;
-      onProgress({
-        receivedCount,
-        totalCount: Math.max(totalCount, receivedCount),
-      });
-    } while (page.documents.length === DOWNLOAD_PAGE_SIZE);
-    // Without this, the listener would read the last minute of a bulk upload again.
-    await receiveChanges({ collection, documents: [], cursor: startTime });
-  };
-
-  const watchCollection = collection => {
-    const handleChanges = async ({ documents, cursor, isCurrent }) => {
-      await receiveChanges({ collection, documents, cursor });
-      if (isCurrent) {
-        currentCollections.add(collection);
-      } else {
-        currentCollections.delete(collection);
-      }
-      if (!isStopped) {
-        onCurrentChange(currentCollections.size === COLLECTIONS.length);
-      }
-    };
-    if (!isStopped) {
-      subscriptions.push(
-        cloudRepository.watchChanges(
-          collection,
-          getSince(collection),
-          handleChanges,
-          reportError,
-        ),
-      );
+    clearTimeout(stallTimer);
+    if (wereAllCurrent) {
+      // A listener often falls behind for a moment. Only a stall counts.
+      startStallTimer();
+    } else if (!hasCaughtUp) {
+      hasCaughtUp = true;
+      onCaughtUp();
     }
   };
 
-  RECORD_COLLECTIONS.forEach(watchCollection);
-  downloadBacklog('entries').then(
-    () => watchCollection('entries'),
-    reportError,
-  );
-
-  return () => {
-    isStopped = true;
-    subscriptions.forEach(unsubscribe => unsubscribe());
+  const watchCollection = (collection, since) => {
+    // A listener that starts inside the overlap leaves the cursor for the next connection.
+    const coversOverlap = since <= getSince(collection);
+    const handleChanges = async ({ documents, cursor, isCurrent }) => {
+      await receiveChanges({
+        collection,
+        documents,
+        cursor: coversOverlap ? cursor : 0,
+      });
+      setCurrent(collection, isCurrent);
+    };
+    unsubscribeByCollection[collection] = cloudRepository.watchChanges(
+      collection,
+      since,
+      handleChanges,
+      reportError,
+    );
   };
+
+  const pullEntries = async () => {
+    const backlogEnd = await downloadBacklog({
+      since: getSince('entries'),
+      cloudRepository,
+      getServerTime,
+      receiveChanges,
+      onProgress,
+      isStopped: () => isStopped,
+    });
+    if (!isStopped) {
+      watchCollection('entries', Math.max(getSince('entries'), backlogEnd));
+      startStallTimer();
+    }
+  };
+
+  RECORD_COLLECTIONS.forEach(collection =>
+    watchCollection(collection, getSince(collection)),
+  );
+  pullEntries().catch(reportError);
+  return { stop, stopWatchingEntries: () => unsubscribeByCollection.entries() };
 };

@@ -8,6 +8,7 @@ import {
 import { coalesce } from '../../utils/coalesce';
 
 const MAX_CONCURRENT_WRITES = 50;
+const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
 /*
  * Each phase is sent before the next. Other devices then learn of a switched-off
@@ -52,7 +53,7 @@ export const createPusher = ({
             .filter(document => !isRefused(document)),
         );
         if (documents.length >= MAX_CONCURRENT_WRITES) {
-          return documents;
+          return documents.slice(0, MAX_CONCURRENT_WRITES);
         }
       }
     }
@@ -76,21 +77,40 @@ export const createPusher = ({
     };
   };
 
-  /** Resolves to the server's version afterwards, or null if that is unknown. */
+  /** Resolves to the server's version afterwards, or null if it has none. */
   const sendDocument = async (collection, document) => {
     try {
       await cloudRepository.writeDocument(collection, document);
       return document;
-    } catch {
+    } catch (error) {
+      if (!REFUSAL_CODES.includes(error.code)) {
+        throw error;
+      }
       // If the write was stale, merging the server's version makes one that is not.
       refusedVersions.add(JSON.stringify(document));
-      return cloudRepository
-        .readDocument(collection, document.id)
-        .catch(() => null);
+      return cloudRepository.readDocument(collection, document.id);
     }
   };
 
-  /** Resolves to true when it stops because all that is still queued has been refused. */
+  const sendBatch = async (collection, documents) => {
+    const results = await Promise.allSettled(
+      documents.map(document => sendDocument(collection, document)),
+    );
+    await receiveChanges({
+      collection,
+      documents: results.map(result => result.value).filter(Boolean),
+    });
+    const rejection = results.find(result => result.status === 'rejected');
+    if (rejection) {
+      throw rejection.reason;
+    }
+    onProgress(documents.length);
+  };
+
+  /**
+   * Resolves to true when it stops because all that is still queued has been refused.
+   * Rejects if the server is unreachable or over quota.
+   */
   const pushQueue = coalesce(async () => {
     while (canPush()) {
       const { collection, documents, queuedCount } = await database.query(
@@ -105,14 +125,7 @@ export const createPusher = ({
       if (documents.length === 0) {
         return queuedCount > 0;
       }
-      const serverDocuments = await Promise.all(
-        documents.map(document => sendDocument(collection, document)),
-      );
-      await receiveChanges({
-        collection,
-        documents: serverDocuments.filter(Boolean),
-      });
-      onProgress(documents.length);
+      await sendBatch(collection, documents);
     }
     return false;
   });

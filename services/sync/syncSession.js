@@ -3,11 +3,10 @@ import { selectQueuedCount } from '../../store/syncSelectors';
 import { coalesce } from '../../utils/coalesce';
 import { pickChangedFields } from '../../utils/collections';
 import { applyRemoteChanges } from './applyRemoteChanges';
+import { BULK_CHANGE_COUNT } from './downloadBacklog';
 import { startPuller } from './puller';
 import { createPusher } from './pusher';
 
-// The SDK retries an unreachable server and an exhausted quota without ever rejecting.
-export const STALL_TIMEOUT_MS = 20000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300000;
 
@@ -22,13 +21,15 @@ export const createSyncSession = ({
 }) => {
   const cloudRepository = cloud.openCloudRepository(userId);
   let isStopped = false;
-  let stopPuller = () => {};
+  let puller;
+  let isUploadingBulk = false;
   let receivedBatches = [];
-  let stallTimer = null;
   let retryTimer;
   let retryDelay = FIRST_RETRY_DELAY_MS;
 
   const getSync = () => store.getState().sync;
+
+  const getQueuedCount = () => selectQueuedCount(store.getState());
 
   const updateSync = fields => {
     if (
@@ -69,34 +70,38 @@ export const createSyncSession = ({
     return commitReceivedBatches();
   };
 
-  const reportUnreachable = () => {
-    updateSync({ problem: 'unreachable' });
+  const disconnect = () => {
+    puller?.stop();
+    isUploadingBulk = false;
     clearTimeout(retryTimer);
+    updateSync({ isCaughtUp: false });
+    cloudRepository.setNetworkEnabled(false);
+  };
+
+  const retryLater = () => {
     if (!isStopped) {
-      retryTimer = setTimeout(connect, retryDelay);
-      retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
+      updateSync({ problem: 'unreachable' });
+      disconnect();
+      retryTimer = setTimeout(() => {
+        retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
+        connect();
+      }, retryDelay);
     }
   };
 
-  const clearStallTimer = () => {
-    clearTimeout(stallTimer);
-    stallTimer = null;
-  };
-
-  const startStallTimer = () => {
-    if (!isStopped && store.getState().isOnline) {
-      stallTimer ??= setTimeout(reportUnreachable, STALL_TIMEOUT_MS);
-    }
-  };
-
-  const reportProgress = fields => {
-    clearTimeout(retryTimer);
-    clearStallTimer();
-    startStallTimer();
-    updateSync({ ...fields, problem: null });
-  };
-
+  // A write made while a listener attaches can go undelivered, so pushing waits for the listeners.
   const canPush = () => !isStopped && getSync().isCaughtUp;
+
+  const handleBatchSent = documentCount => {
+    updateSync({
+      sentCount: getSync().sentCount + documentCount,
+      problem: null,
+    });
+    if (canPush() && !isUploadingBulk && getQueuedCount() > BULK_CHANGE_COUNT) {
+      isUploadingBulk = true;
+      puller.stopWatchingEntries();
+    }
+  };
 
   const pusher = createPusher({
     userId,
@@ -104,20 +109,17 @@ export const createSyncSession = ({
     cloudRepository,
     canPush,
     receiveChanges,
-    onProgress: count =>
-      reportProgress({ sentCount: getSync().sentCount + count }),
+    onProgress: handleBatchSent,
   });
 
-  const push = async () => {
-    startStallTimer();
-    const hasRefusals = await pusher.pushQueue();
-    if (
-      canPush() &&
-      (hasRefusals || selectQueuedCount(store.getState()) === 0)
-    ) {
-      clearStallTimer();
-      clearTimeout(retryTimer);
-      retryDelay = FIRST_RETRY_DELAY_MS;
+  const finishPush = hasRefusals => {
+    if (!canPush() || (!hasRefusals && getQueuedCount() > 0)) {
+      return;
+    }
+    retryDelay = FIRST_RETRY_DELAY_MS;
+    if (isUploadingBulk) {
+      connect();
+    } else {
       updateSync({
         ...IDLE_SYNC,
         isCaughtUp: true,
@@ -126,37 +128,22 @@ export const createSyncSession = ({
     }
   };
 
-  // Pushing starts here, because a write made while a listener attaches can go undelivered.
-  const handleCurrentChange = isCaughtUp => {
-    if (isCaughtUp === getSync().isCaughtUp) {
-      return;
-    }
-    updateSync({ isCaughtUp });
+  const push = () => pusher.pushQueue().then(finishPush, retryLater);
+
+  const handleCaughtUp = () => {
+    updateSync({ isCaughtUp: true });
     push();
-    if (isCaughtUp) {
-      wake();
-    }
+    wake();
   };
 
   const handlePullError = async error => {
-    stopPuller();
-    updateSync({ isCaughtUp: false });
+    retryLater();
     const isDeleted =
       error.code === 'permission-denied' &&
       (await cloudRepository.isAccountDeleted().catch(() => false));
     if (isDeleted && !isStopped) {
       onAccountDeleted();
-    } else {
-      reportUnreachable();
     }
-  };
-
-  const disconnect = () => {
-    stopPuller();
-    clearStallTimer();
-    clearTimeout(retryTimer);
-    updateSync({ isCaughtUp: false });
-    cloudRepository.setNetworkEnabled(false);
   };
 
   /** Cycles the network, which skips the SDK's backoff and revives a stuck listener. */
@@ -167,14 +154,13 @@ export const createSyncSession = ({
     }
     cloudRepository.setNetworkEnabled(true);
     pusher.forgetRefusals();
-    startStallTimer();
-    stopPuller = startPuller({
+    puller = startPuller({
       cloudRepository,
       receiveChanges,
       getServerTime: cloud.identityRepository.getServerTime,
       getCursor: collection => store.getState().cursors[collection] ?? 0,
-      onProgress: reportProgress,
-      onCurrentChange: handleCurrentChange,
+      onProgress: progress => updateSync({ ...progress, problem: null }),
+      onCaughtUp: handleCaughtUp,
       onError: handlePullError,
     });
   };
@@ -187,8 +173,8 @@ export const createSyncSession = ({
 
   return {
     reconnect() {
-      updateSync({ problem: null });
       connect();
+      updateSync({ problem: null });
     },
     stop() {
       disconnect();
