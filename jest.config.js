@@ -8,7 +8,7 @@ const createNodeProject = (displayName, directories) => ({
   ),
   setupFiles: ['<rootDir>/__tests__/support/seedPropertyTests.js'],
   transform,
-  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+  transformIgnorePatterns: ['node_modules/(?!(uuid|@exodus/bytes)/)'],
 });
 
 module.exports = {
@@ -20,6 +20,17 @@ module.exports = {
       'services',
       'project',
     ]),
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform,
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|uuid/|@exodus/bytes/))',
+      ],
+    },
     createNodeProject('cloud', ['cloud']),
     createNodeProject('native', ['native']),
   ],

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import { EXPORT_FORMAT, EXPORT_VERSION } from '../exportFormat';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, countCodePoints } from '../text';
 import { createEntryParser } from './ambleEntries';
@@ -10,11 +9,25 @@ import {
 } from './ambleRecords';
 import { ImportError } from './ImportError';
 import { assertEntryCount, assertHabitCount } from './limits';
+import { scaleProgress } from './progress';
+import { openTextChunks } from './textChunks';
 
-const parseDocument = bytes => {
+const DECODING_SHARE = 0.2;
+
+const decodeText = async (bytes, reportProgress) => {
+  const { chunkCount, decodeChunk } = openTextChunks(bytes);
+  const parts = [];
+  for (let index = 0; index < chunkCount; index += 1) {
+    parts.push(decodeChunk(index));
+    await reportProgress(index / chunkCount);
+  }
+  return parts.join('');
+};
+
+const parseDocument = text => {
   let document;
   try {
-    document = JSON.parse(strFromU8(bytes).trimStart());
+    document = JSON.parse(text);
   } catch {
     throw new ImportError('damagedJson');
   }
@@ -55,7 +68,10 @@ const isTooLong = (text, maxLength) =>
 
 /** Reads Amble's own export into `{ format, bundles, warnings }`, as `readImportFile` describes. */
 export const readAmbleExport = async (bytes, { time, reportProgress }) => {
-  const document = parseDocument(bytes);
+  const document = parseDocument(
+    await decodeText(bytes, scaleProgress(reportProgress, 0, DECODING_SHARE)),
+  );
+  const reportReadProgress = scaleProgress(reportProgress, DECODING_SHARE, 1);
   const lists = {
     habits: readList(document, 'habits'),
     entries: readList(document, 'entries'),
@@ -80,7 +96,7 @@ export const readAmbleExport = async (bytes, { time, reportProgress }) => {
       }
       readCount += 1;
       if (readCount % 50 === 0) {
-        await reportProgress(readCount / itemCount);
+        await reportReadProgress(readCount / itemCount);
       }
     }
   };

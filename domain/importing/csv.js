@@ -1,7 +1,7 @@
-import { DecodeUTF8 } from 'fflate';
 import Papa from 'papaparse';
 import { createLineError, ImportError } from './ImportError';
 import { getStepProgress, visitInBatches } from './progress';
+import { openTextChunks } from './textChunks';
 
 /*
  * A "row" is `{ cells, line }`, where `line` is the 1-based line on which it
@@ -10,24 +10,12 @@ import { getStepProgress, visitInBatches } from './progress';
  * called after the last.
  */
 
-const CHUNK_BYTES = 64 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 const MAX_PREAMBLE_ROWS = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
 const BYTE_ORDER_MARKS = /^\uFEFF+/;
 // A CR at the end of a chunk may be the first half of a CRLF.
 const LINE_ENDS = /\r\n|\r(?!$)/g;
-
-const createChunkDecoder = () => {
-  let text = '';
-  const decoder = new DecodeUTF8(decodedText => {
-    text = decodedText;
-  });
-  return chunk => {
-    decoder.push(chunk);
-    return text;
-  };
-};
 
 const countLineEnds = (text, start, end) => {
   let count = 0;
@@ -97,8 +85,7 @@ const findTable = (text, openTable) => {
  * returns a reader instead of null. The rows above that one are ignored.
  */
 export const readCsv = async (bytes, openTable, reportProgress) => {
-  const decodeChunk = createChunkDecoder();
-  const chunkCount = Math.max(1, Math.ceil(bytes.length / CHUNK_BYTES));
+  const { chunkCount, decodeChunk } = openTextChunks(bytes);
   let table = null;
   let remainder = { text: '', line: 1 };
 
@@ -114,13 +101,9 @@ export const readCsv = async (bytes, openTable, reportProgress) => {
 
   for (let index = 0; index < chunkCount; index += 1) {
     const isLastChunk = index === chunkCount - 1;
-    const chunk = bytes.subarray(
-      index * CHUNK_BYTES,
-      (index + 1) * CHUNK_BYTES,
-    );
     const text = (
       remainder.text +
-      decodeChunk(chunk) +
+      decodeChunk(index) +
       (isLastChunk ? '\n' : '')
     )
       .replace(BYTE_ORDER_MARKS, '')

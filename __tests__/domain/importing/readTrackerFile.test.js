@@ -26,7 +26,12 @@ test.each([
   [
     'an image',
     Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x4a, 0x46),
-    'unknownFormat',
+    'notUtf8',
+  ],
+  [
+    'Latin-1 text',
+    Buffer.from(formatHabitBullLines('Café,,,2024-03-01,1,'), 'latin1'),
+    'notUtf8',
   ],
   [
     'an unrelated table',
