@@ -1,5 +1,5 @@
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
@@ -20,7 +20,7 @@ const AppContent = () => {
   const { trackEvent } = useRuntime();
   return (
     <GestureHandlerRootView style={useStyles().root}>
-      <StatusBar barStyle="light-content" />
+      {Platform.OS === 'android' && <StatusBar barStyle="light-content" />}
       <RenderErrorBoundary onError={() => trackEvent('render_error')}>
         <StoreGate>
           <DaySheetHost>

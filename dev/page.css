@@ -22,3 +22,12 @@ body,
   display: flex;
   overflow: hidden;
 }
+
+/* The list's pan gesture turns the browser's touch scrolling off. On a phone the two coexist. */
+[style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}
+
+[data-testid='drag-handle'] {
+  touch-action: none;
+}

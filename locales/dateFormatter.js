@@ -7,14 +7,17 @@ import { getOrInsert } from '../utils/collections';
  * formatted as UTC. Results are cached, because Intl is slow on Hermes.
  */
 export const createDateFormatter = ({ languageTag, hourCycle }) => {
+  // Hermes on iOS ignores the `calendar` option, but honours the locale's extension.
+  const locale = `${languageTag}-u-ca-gregory`;
+
   const defineFormat = (options, toTimestamp = day => day * DAY_MS) => {
     const textByValue = new Map();
     let format;
     return value =>
       getOrInsert(textByValue, value, () => {
-        format ??= new Intl.DateTimeFormat(languageTag, {
+        format ??= new Intl.DateTimeFormat(locale, {
           ...options,
-          calendar: 'gregory',
+
           timeZone: 'UTC',
         });
         return format.format(toTimestamp(value));

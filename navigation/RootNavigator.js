@@ -60,7 +60,13 @@ const RootNavigator = () => {
       theme={toNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <RootStack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: 'light',
+          animation,
+        }}
+      >
         {Object.entries(SCREENS).map(([name, component]) => (
           <RootStack.Screen key={name} name={name} component={component} />
         ))}

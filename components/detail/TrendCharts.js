@@ -53,33 +53,35 @@ const TrendCharts = ({ habit, trend, description }) => {
       aria-label={description}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <AppText variant="bodyBold">
-        {t(`detail.trend.days.${habit.kind}`)}
-      </AppText>
-      {width > 0 && (
-        <BarChart
-          {...chartProps}
-          yKey="count"
-          yDomain={[0, 31]}
-          yTickCount={4}
-          barRadius={4}
-        />
-      )}
-      {width > 0 && trend.some(month => month.effort !== null) && (
-        <>
-          <AppText variant="bodyBold">{t('detail.trend.effort')}</AppText>
-          <LineChart
+      <View aria-hidden>
+        <AppText variant="bodyBold">
+          {t(`detail.trend.days.${habit.kind}`)}
+        </AppText>
+        {width > 0 && (
+          <BarChart
             {...chartProps}
-            yKey="effort"
-            yDomain={[-0.5, EFFORTS.length - 1]}
-            connectNulls
-            labelStrategy="skip"
-            formatYLabel={level =>
-              EFFORTS[level] ? t(`day.efforts.${EFFORTS[level]}`) : ''
-            }
+            yKey="count"
+            yDomain={[0, 31]}
+            yTickCount={4}
+            barRadius={4}
           />
-        </>
-      )}
+        )}
+        {width > 0 && trend.some(month => month.effort !== null) && (
+          <>
+            <AppText variant="bodyBold">{t('detail.trend.effort')}</AppText>
+            <LineChart
+              {...chartProps}
+              yKey="effort"
+              yDomain={[-0.5, EFFORTS.length - 1]}
+              connectNulls
+              labelStrategy="skip"
+              formatYLabel={level =>
+                EFFORTS[level] ? t(`day.efforts.${EFFORTS[level]}`) : ''
+              }
+            />
+          </>
+        )}
+      </View>
     </View>
   );
 };

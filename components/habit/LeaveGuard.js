@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../common/ConfirmSheet';
 
@@ -8,6 +8,11 @@ const LeaveGuard = ({ isDirty, isSaved }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
+  // iOS cannot present a sheet while it is cancelling a swipe back.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !isDirty }),
+    [navigation, isDirty],
+  );
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isSaved() ? navigation.dispatch(action) : setBlockedAction(action),
   );

@@ -4,7 +4,8 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useRuntime } from '../../context/RuntimeContext';
 import IconButton from '../common/IconButton';
 
-const MAX_TAP_DISTANCE = 8;
+const MAX_TAP_DISTANCE = 3;
+const HOLD_TO_DRAG_MS = 150;
 const OFFSETS = { moveUp: -1, moveDown: 1, ArrowUp: -1, ArrowDown: 1 };
 
 /** Drags a card. Screen-reader actions and arrow keys move it, and a plain tap calls `onTap`. */
@@ -12,23 +13,26 @@ const DragHandle = ({ habitId, name, onTap }) => {
   const { t } = useTranslation();
   const { preferenceService } = useRuntime();
   const startDrag = useReorderableDrag();
-  const startY = useRef();
+  const touch = useRef({});
 
   const moveBy = offset =>
     offset && preferenceService.moveHabit(habitId, offset);
 
-  // A press from a keyboard has no position and starts no drag.
-  const handlePressIn = ({ nativeEvent: { pageY } }) => {
-    startY.current = pageY;
-    if (pageY !== undefined) {
+  // The list ends a drag only when a touch ends, so a drag must not start from a finished tap.
+  const beginDrag = () => {
+    if (!touch.current.isDragging && touch.current.startY !== undefined) {
+      touch.current.isDragging = true;
       startDrag();
     }
   };
 
-  const handlePress = ({ nativeEvent, pageY = nativeEvent?.pageY }) => {
-    const wasDragged = Math.abs(pageY - startY.current) > MAX_TAP_DISTANCE;
-    if (!wasDragged) {
-      onTap(habitId);
+  const handlePressIn = ({ nativeEvent }) => {
+    touch.current = { startY: nativeEvent.pageY, isDragging: false };
+  };
+
+  const handlePressMove = ({ nativeEvent }) => {
+    if (Math.abs(nativeEvent.pageY - touch.current.startY) > MAX_TAP_DISTANCE) {
+      beginDrag();
     }
   };
 
@@ -47,7 +51,10 @@ const DragHandle = ({ habitId, name, onTap }) => {
       }
       onKeyDown={event => moveBy(OFFSETS[event.nativeEvent.key])}
       onPressIn={handlePressIn}
-      onPress={handlePress}
+      onPressMove={handlePressMove}
+      delayLongPress={HOLD_TO_DRAG_MS}
+      onLongPress={beginDrag}
+      onPress={() => touch.current.isDragging || onTap(habitId)}
     />
   );
 };
