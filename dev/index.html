@@ -18,6 +18,12 @@
       crossorigin
       href="../assets/fonts/DMSans-Bold.ttf"
     />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -4,13 +4,11 @@ import { deriveId } from './ids';
 import { ENTRY_CONTENT_FIELDS } from './merge';
 import { pickFields } from './records';
 
-export const getEntryId = (habitId, dateKey) => deriveId(habitId, dateKey);
-
 /** Includes every field, because a merging write never clears a missing one. */
 export const toEntryDocument = (entry, userId) => {
   const date = toDateKey(entry.day);
   return {
-    id: getEntryId(entry.habitId, date),
+    id: deriveId(entry.habitId, date),
     userId,
     habitId: entry.habitId,
     date,

@@ -1,6 +1,7 @@
-import { getEntryId } from './cloudFormat';
 import { toDateKey } from './days';
 import { getEntryUpdatedAt } from './entries';
+import { deriveId } from './ids';
+import { getOrInsert } from '../utils/collections';
 
 export const EXPORT_FORMAT = 'amble';
 export const EXPORT_VERSION = 1;
@@ -17,11 +18,23 @@ export const getImpliedStamps = (entry, updatedAt) => ({
 
 export const STAMP_FIELDS = ['completionStamp', 'noteStamp', 'effortStamp'];
 
+const idPrefixByHabit = new Map();
+
+/** Returns a uuid that ends in the date. Hashing each entry would be most of an export's time on Hermes. */
+const getExportedEntryId = (habitId, date) => {
+  const digits = date.replace(/-/g, '');
+  return (
+    getOrInsert(idPrefixByHabit, habitId, () =>
+      deriveId(habitId).slice(0, -digits.length),
+    ) + digits
+  );
+};
+
 export const toExportedEntry = entry => {
   const date = toDateKey(entry.day);
   const updatedAt = getEntryUpdatedAt(entry);
   const exported = {
-    id: getEntryId(entry.habitId, date),
+    id: getExportedEntryId(entry.habitId, date),
     habitId: entry.habitId,
     date,
     completed: entry.completed,

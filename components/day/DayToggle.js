@@ -64,7 +64,12 @@ const DayToggle = ({ day, label, letter, number, controls, ...mark }) => {
 };
 
 const styles = StyleSheet.create({
-  toggle: { flex: 1, alignItems: 'center', paddingVertical: 2 },
+  toggle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
 });
 
 export default memo(DayToggle);

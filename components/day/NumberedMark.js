@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../common/AppText';
 import DayMark from './DayMark';
 
-/** A DayMark with the day of the month inside. */
+/** A DayMark with the day of the month inside. Its parent must centre its children. */
 const NumberedMark = ({ number, ...mark }) => {
   const isDone = mark.state === 'done';
   return (
-    <View style={styles.mark}>
+    <>
       <DayMark {...mark} hasGlyph={false} />
       <AppText
         variant={isDone || mark.isToday ? 'gridBold' : 'grid'}
@@ -15,13 +15,10 @@ const NumberedMark = ({ number, ...mark }) => {
       >
         {number}
       </AppText>
-    </View>
+    </>
   );
 };
 
-const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center' },
-  number: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ number: { position: 'absolute' } });
 
 export default NumberedMark;

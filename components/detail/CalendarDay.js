@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenDay } from '../../context/DaySheetContext';
 import { toDateKey } from '../../domain/days';
 import AppText from '../common/AppText';
@@ -23,10 +23,16 @@ const CalendarDay = ({
       testID={`calendar-${toDateKey(day)}`}
       aria-label={[label, note, effortLabel].filter(Boolean).join(', ')}
       disabled={!isEditable}
-      style={isLarge ? styles.largeCell : styles.cell}
+      style={[styles.cell, isLarge ? styles.largeCell : styles.mark]}
       onPress={() => openDay(habitId, day)}
     >
-      <NumberedMark {...mark} />
+      {isLarge ? (
+        <View style={styles.mark}>
+          <NumberedMark {...mark} />
+        </View>
+      ) : (
+        <NumberedMark {...mark} />
+      )}
       {effortLabel && (
         <AppText variant="cell" color="accentText" numberOfLines={1}>
           {effortLabel}
@@ -46,11 +52,10 @@ const CalendarDay = ({
   );
 };
 
-const cell = { flex: 1, alignItems: 'center', paddingVertical: 2 };
-
 const styles = StyleSheet.create({
-  cell,
-  largeCell: { ...cell, minHeight: 96 },
+  cell: { flex: 1, paddingVertical: 2 },
+  mark: { alignItems: 'center', justifyContent: 'center' },
+  largeCell: { minHeight: 84, alignItems: 'center' },
   note: { paddingHorizontal: 1 },
 });
 
