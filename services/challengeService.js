@@ -44,7 +44,7 @@ export const storeResultsBeforeEdit = (transaction, habitId, range) =>
   );
 
 /**
- * Stores the results of the challenges that are still stored as active. A stored
+ * Stores the results of the challenges that are not yet final. A stored
  * medal is never lowered, so an account waits until it has received every entry.
  */
 export const storeDueResults = transaction => {
@@ -53,7 +53,12 @@ export const storeDueResults = transaction => {
     return;
   }
   const habitIds = Object.values(challenges)
-    .filter(challenge => challenge.status === 'active' && !challenge.deleted)
+    .filter(isLive)
+    .filter(
+      challenge =>
+        challenge.status === 'active' ||
+        getChallengeWindow(challenge).last >= transaction.today,
+    )
     .map(challenge => challenge.habitId);
   for (const habitId of new Set(habitIds)) {
     storeResults(transaction, habitId, listChildren(challenges, habitId));

@@ -34,9 +34,10 @@ export const createLifecycleService = ({
     publishTimer = setTimeout(publishChanges, PUBLISH_DELAY_MS);
   };
 
-  const handleForeground = () => {
+  const handleForeground = async () => {
     syncService.reconnect();
-    return wakeService.wake();
+    await wakeService.wake();
+    reminderService.requestPermissionIfNeeded();
   };
 
   return {
@@ -79,7 +80,8 @@ export const createLifecycleService = ({
     /** Resolves when the system may suspend the app again. */
     async handleBackgroundWake() {
       await database.waitUntilIdle();
-      await handleForeground();
+      syncService.reconnectUnlessRecent();
+      await wakeService.wake();
       await syncService.waitUntilSettled();
       await wakeService.wake();
     },

@@ -65,6 +65,7 @@ const listSchedules = transaction => {
 export const createReminderService = ({ store, database, notifier }) => {
   // Maps a schedule's id to its arguments as JSON. Null until the notifier has been asked.
   let signatureById = null;
+  let hasRequestedPermission = false;
 
   const applySchedules = async schedules => {
     signatureById ??= new Map(
@@ -94,11 +95,19 @@ export const createReminderService = ({ store, database, notifier }) => {
   });
 
   const requestPermission = async () => {
+    hasRequestedPermission = true;
     const notificationPermission = await notifier
       .requestPermission()
       .catch(() => 'denied');
     store.setState({ notificationPermission });
   };
 
-  return { updateSchedules, requestPermission };
+  /** Schedules can arrive by sync or restore on a device that was never asked. */
+  const requestPermissionIfNeeded = () => {
+    if (signatureById?.size > 0 && !hasRequestedPermission) {
+      requestPermission();
+    }
+  };
+
+  return { updateSchedules, requestPermission, requestPermissionIfNeeded };
 };

@@ -52,6 +52,10 @@ export const createRuleService = ({
 
     updateRule,
 
+    /** For a rule that was made on another device, or while access was off. */
+    requestWorkoutAccess: () =>
+      workoutService.requestAccess().then(wakeService.wake),
+
     async setRuleActive(ruleId, active) {
       const fields = active
         ? await requestActivation(store.getState().rules[ruleId].type)

@@ -63,3 +63,12 @@ test('a time rule works when notifications are refused', async () => {
   await device.wake('2026-06-01 21:00');
   expect(await device.listCompletedDates(habitId)).toEqual(['2026-06-01']);
 });
+
+test('a device with reminders asks for permission in the foreground only', async () => {
+  const { device } = await createDeviceWithHabit(WITH_REMINDER);
+  const requestPermission = jest.spyOn(device.notifier, 'requestPermission');
+  await device.lifecycleService.handleBackgroundWake();
+  expect(requestPermission).not.toHaveBeenCalled();
+  await device.wake();
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});

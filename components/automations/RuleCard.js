@@ -54,6 +54,13 @@ const RuleCard = ({ rule, habit, onEdit }) => {
         onChange={active => ruleService.setRuleActive(rule.id, active)}
       />
       {noticeKey && <Notice text={t(noticeKey)} />}
+      {noticeKey && rule.type === 'workout' && isOffered && (
+        <PillButton
+          variant="secondary"
+          label={t('automations.askForAccess')}
+          onPress={ruleService.requestWorkoutAccess}
+        />
+      )}
       {rule.type === 'shortcut' && <ShortcutGuide rule={rule} />}
       <Row wraps style={styles.actions}>
         {rule.type !== 'shortcut' && (

@@ -1,4 +1,4 @@
-import { defineStyles } from '../../context/ThemeContext';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -6,7 +6,6 @@ import Row from './Row';
 
 /** A calm message that needs attention, such as a form error. */
 const Notice = ({ text }) => {
-  const styles = useStyles();
   useAnnouncement(text);
   return (
     <Row role="alert" style={styles.notice}>
@@ -16,8 +15,6 @@ const Notice = ({ text }) => {
   );
 };
 
-const useStyles = defineStyles(() => ({
-  notice: { alignItems: 'flex-start' },
-}));
+const styles = StyleSheet.create({ notice: { alignItems: 'flex-start' } });
 
 export default Notice;

@@ -65,7 +65,7 @@ const DaySheet = ({ habit, entry, today, onClose }) => {
         choiceStyle={styles.effort}
         onChange={option => editValues({ effort: option })}
       />
-      <SourceBadge source={isDone ? entry.source : 'manual'} />
+      <SourceBadge source={entry.source} isHidden={!isDone} />
     </Sheet>
   );
 };

@@ -12,14 +12,16 @@ export const SOURCE_ICONS = {
   shortcut: 'link-variant',
 };
 
-const SourceBadge = ({ source }) => {
+/** A hidden badge keeps its space, so that the sheet does not move under a finger. */
+const SourceBadge = ({ source, isHidden }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Row wraps>
+    <Row wraps aria-hidden={isHidden} style={isHidden && styles.hidden}>
       <AppText variant="bodyBold" color="textSecondary">
         {t('day.source')}
       </AppText>
-      <Row style={useStyles().badge}>
+      <Row style={styles.badge}>
         <Icon name={SOURCE_ICONS[source]} size={16} color="accentText" />
         <AppText testID="day-source" variant="captionBold" color="accentText">
           {t(`day.sources.${source}`)}
@@ -30,6 +32,7 @@ const SourceBadge = ({ source }) => {
 };
 
 const useStyles = defineStyles(({ colors }) => ({
+  hidden: { opacity: 0 },
   badge: {
     gap: 4,
     paddingHorizontal: 10,

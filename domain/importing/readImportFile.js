@@ -45,7 +45,13 @@ const readOtherTracker = async (bytes, { time, dateOrder, reportProgress }) => {
   });
   const bundles = [];
   for (const habit of habits) {
-    bundles.push(toTrackerBundle(format, habit, time));
+    // Distinct creation times carry the file's order to other devices.
+    bundles.push(
+      toTrackerBundle(format, habit, {
+        ...time,
+        now: time.now + bundles.length,
+      }),
+    );
     await reportProgress(1);
   }
   return { format, bundles, warnings };

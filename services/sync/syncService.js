@@ -5,11 +5,13 @@ import { coalesce } from '../../utils/coalesce';
 
 // iOS allows a background refresh about 30 seconds.
 const SETTLE_TIMEOUT_MS = 20000;
+const RECENT_CONNECTION_MS = 300000;
 
 /** Starts and stops a sync session as the sign-in and the connectivity change. */
 export const createSyncService = ({
   store,
   database,
+  clock,
   connectivity,
   loadCloud,
   wakeService,
@@ -18,6 +20,7 @@ export const createSyncService = ({
   let closeSession = null;
   let session = null;
   let pauseCount = 0;
+  let connectedAt = 0;
   let onAccountDeleted;
 
   /** Loads Firebase on first use. A failed load is tried again by the next call. */
@@ -66,7 +69,7 @@ export const createSyncService = ({
     };
   };
 
-  const reconnectOpenedSession = coalesce(async () => {
+  const connectNewSession = coalesce(async () => {
     const userId = selectSignedInUserId(store.getState());
     if (userId === null || !loadCloud || session) {
       return;
@@ -79,8 +82,10 @@ export const createSyncService = ({
     }
   });
 
-  const reconnect = () =>
-    session ? session.reconnect() : reconnectOpenedSession();
+  const reconnect = () => {
+    connectedAt = clock.now();
+    return session ? session.reconnect() : connectNewSession();
+  };
 
   const handleConnectivity = isOnline => {
     if (isOnline !== store.getState().isOnline) {
@@ -93,6 +98,16 @@ export const createSyncService = ({
     getCloud,
     reconnect,
     isConfigured: Boolean(loadCloud),
+
+    /** Leaving the app causes a background wake, which can use the connection that is open. */
+    reconnectUnlessRecent() {
+      if (
+        !store.getState().sync.isCaughtUp ||
+        clock.now() - connectedAt > RECENT_CONNECTION_MS
+      ) {
+        reconnect();
+      }
+    },
 
     start() {
       const unsubscribe = connectivity.subscribe(handleConnectivity);
