@@ -94,20 +94,24 @@ export const createReminderService = ({ store, database, notifier }) => {
     await applySchedules(schedules).catch(() => {});
   });
 
-  const requestPermission = async () => {
+  const storePermission = async request =>
+    store.setState({
+      notificationPermission: await request.catch(() => 'denied'),
+    });
+
+  const requestPermission = () => {
     hasRequestedPermission = true;
-    const notificationPermission = await notifier
-      .requestPermission()
-      .catch(() => 'denied');
-    store.setState({ notificationPermission });
+    return storePermission(notifier.requestPermission());
   };
 
-  /** Schedules can arrive by sync or restore on a device that was never asked. */
-  const requestPermissionIfNeeded = () => {
-    if (signatureById?.size > 0 && !hasRequestedPermission) {
-      requestPermission();
+  /** Asks once if schedules have arrived by sync or restore, and notices when a denial is lifted. */
+  const reviewPermission = async () => {
+    if (store.getState().notificationPermission === 'denied') {
+      await storePermission(notifier.getPermission());
+    } else if (signatureById?.size > 0 && !hasRequestedPermission) {
+      await requestPermission();
     }
   };
 
-  return { updateSchedules, requestPermission, requestPermissionIfNeeded };
+  return { updateSchedules, requestPermission, reviewPermission };
 };

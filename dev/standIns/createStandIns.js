@@ -4,6 +4,7 @@ import { omitKeys } from './systemState';
 
 const createNotifier = ({ getState, setState }) => ({
   requestPermission: async () => getState().notificationPermission,
+  getPermission: async () => getState().notificationPermission,
   listScheduledIds: async () => Object.keys(getState().schedules),
   schedule: async (id, time, weekdays, content) =>
     setState(({ schedules }) => ({

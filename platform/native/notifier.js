@@ -6,6 +6,8 @@ const { AmbleNotifier } = NativeModules;
 export const notifier = {
   requestPermission: () => AmbleNotifier.requestPermission(),
 
+  getPermission: () => AmbleNotifier.getPermission(),
+
   schedule: (id, time, weekdays, { title, body, skipDates, habitId }) =>
     AmbleNotifier.schedule(
       JSON.stringify({
