@@ -102,7 +102,6 @@ service cloud.firestore {
         && isDate(data.date)
         && data.completed is bool
         && data.rest is bool
-        && !(data.completed && data.rest)
         && data.source in ['manual', 'time', 'workout', 'shortcut']
         && (data.workoutRef == null || isText(data.workoutRef, 256))
         && (data.ruleId == null || isUuid(data.ruleId))
@@ -143,9 +142,10 @@ service cloud.firestore {
 
     function isChallenge(data, uid, id) {
       return isDocument(data, uid, id, [
-          'habitId', 'target', 'startDate', 'windowDays', 'status', 'finishedAt', 'createdAt'
+          'habitId', 'kind', 'target', 'startDate', 'windowDays', 'status', 'finishedAt', 'createdAt'
         ])
         && isUuid(data.habitId)
+        && data.kind in ['build', 'break']
         && isIntIn(data.windowDays, 7, 90)
         && isIntIn(data.target, 1, data.windowDays)
         && isDate(data.startDate)

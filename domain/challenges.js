@@ -1,6 +1,7 @@
 import { listDays, parseDateKey } from './days';
-import { countProgressDays } from './goals';
+import { countSlipFreeDays } from './goals';
 import { getAutomaticStamp } from './stamps';
+import { Mark, countMarks } from './summary';
 
 /*
  * While its window is open, a challenge's status is derived from the entries.
@@ -31,6 +32,12 @@ export const getClosedStatus = (count, target) => {
   return MEDALS.find(medal => count >= thresholds[medal]) ?? 'ended';
 };
 
+/** A rest day does not lower a target, so one without a slip counts as free. */
+const countChallengeDays = (habit, summary, window, today) =>
+  habit.kind === 'break'
+    ? countSlipFreeDays(habit, summary, window, today - 1)
+    : countMarks(summary, window, Mark.COMPLETED);
+
 const getStatus = (challenge, count, isOpen, hasNewer) => {
   const { status, target } = challenge;
   if (!isOpen) {
@@ -40,36 +47,44 @@ const getStatus = (challenge, count, isOpen, hasNewer) => {
   if (count >= target) {
     return 'gold';
   }
-  return status === 'gold' && !hasNewer ? 'active' : status;
+  return hasNewer ? status : 'active';
 };
 
 /** Evaluates a habit's live `challenges`, which must be sorted oldest first. */
 export const evaluateChallenges = (habit, challenges, summary, today) =>
   challenges.map((challenge, index) => {
     const window = getChallengeWindow(challenge);
-    const count = countProgressDays(habit, summary, window, today - 1);
+    // Days keep the meaning they had for the challenge, even if the habit's kind has changed.
+    const countDays = (range, day) =>
+      countChallengeDays(
+        { ...habit, kind: challenge.kind },
+        summary,
+        range,
+        day,
+      );
+    const count = countDays(window, today);
     const isOpen = today <= window.last;
     const hasNewer = index < challenges.length - 1;
     const status = getStatus(challenge, count, isOpen, hasNewer);
-    return { challenge, window, count, status, isFinal: !isOpen || hasNewer };
+    return {
+      challenge,
+      window,
+      count,
+      countDays,
+      status,
+      isFinal: !isOpen || hasNewer,
+    };
   });
 
-const getFinishDay = (habit, summary, { challenge, window }, today) => {
+const getFinishDay = ({ challenge, window, countDays }, today) => {
   const targetDay = listDays(window).find(
-    last =>
-      countProgressDays(habit, summary, { ...window, last }, last - 1) >=
-      challenge.target,
+    last => countDays({ ...window, last }, last) >= challenge.target,
   );
   return Math.min(targetDay ?? window.last + 1, today);
 };
 
 /** Returns the evaluated challenge with its derived `status` and `finishedAt`. */
-export const resolveChallenge = (
-  habit,
-  summary,
-  evaluation,
-  { today, calendar },
-) => {
+export const resolveChallenge = (evaluation, { today, calendar }) => {
   const { challenge, status } = evaluation;
   if (status === challenge.status) {
     return challenge;
@@ -78,7 +93,7 @@ export const resolveChallenge = (
     challenge.finishedAt ??
     Math.max(
       challenge.createdAt,
-      calendar.getDayStart(getFinishDay(habit, summary, evaluation, today)),
+      calendar.getDayStart(getFinishDay(evaluation, today)),
     );
   return {
     ...challenge,
@@ -101,19 +116,23 @@ export const settleChallenges = (habit, challenges, summary, time) => {
   const firstActive = evaluations.find(({ status }) => status === 'active');
   return evaluations.flatMap(evaluation => {
     const { challenge, status, isFinal } = evaluation;
-    if (status === 'active' && evaluation !== firstActive) {
+    const isConcurrent =
+      status === 'active' &&
+      evaluation !== firstActive &&
+      evaluation.window.first <= firstActive.window.last;
+    if (isConcurrent) {
       const updatedAt = getAutomaticStamp(challenge.updatedAt);
       return [{ ...challenge, deleted: true, updatedAt, queued: true }];
     }
-    if (status === challenge.status || (status === 'gold' && !isFinal)) {
-      return [];
-    }
     // The stamp grows with the rank, so the better of two devices' results wins.
     const rankIncrease = getRank(status) - getRank(challenge.status);
+    if (!isFinal || rankIncrease <= 0) {
+      return [];
+    }
     return [
       {
-        ...resolveChallenge(habit, summary, evaluation, time),
-        updatedAt: challenge.updatedAt + Math.max(1, rankIncrease),
+        ...resolveChallenge(evaluation, time),
+        updatedAt: challenge.updatedAt + rankIncrease,
         queued: true,
       },
     ];

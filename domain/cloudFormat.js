@@ -23,4 +23,5 @@ export const fromEntryDocument = document => ({
   ...pickFields(document, ENTRY_CONTENT_FIELDS),
 });
 
-export const toRecordDocument = ({ queued, ...document }) => document;
+export const toRecordDocument = ({ queued, unconfirmed, ...document }) =>
+  document;

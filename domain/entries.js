@@ -4,6 +4,7 @@ import { normalizeNote } from './text';
 /*
  * An entry is one habit's day. Its three parts (completion, note and effort)
  * each have a stamp. Functions return the same object when nothing changes.
+ * `rest` stays set under a completion, so that undoing it brings the rest day back.
  */
 
 export const EFFORTS = ['atomic', 'easy', 'moderate', 'hard', 'impossible'];
@@ -57,12 +58,16 @@ export const removeWorkoutNote = entry =>
   entry.noteFromWorkout ? writeAutomaticNote(entry, null) : entry;
 
 /** Writes a manual completion state with a given stamp. Undoing an automatic one sets `autoUndone`. */
-export const writeCompletion = (entry, { completed, rest = false }, stamp) => {
+export const writeCompletion = (
+  entry,
+  { completed, rest = entry.rest },
+  stamp,
+) => {
   const isUndo = isAutoCompleted(entry) && !completed;
   return {
     ...(isUndo ? removeWorkoutNote(entry) : entry),
     completed,
-    rest: rest && !completed,
+    rest,
     source: 'manual',
     workoutRef: null,
     ruleId: null,
@@ -73,7 +78,7 @@ export const writeCompletion = (entry, { completed, rest = false }, stamp) => {
   };
 };
 
-export const setCompletion = (entry, { completed, rest = false }, now) =>
+export const setCompletion = (entry, { completed, rest = entry.rest }, now) =>
   entry.completed === completed && entry.rest === rest
     ? entry
     : writeCompletion(
@@ -119,7 +124,6 @@ export const completeAutomatically = (
   return {
     ...entry,
     completed: true,
-    rest: false,
     source,
     workoutRef,
     ruleId,

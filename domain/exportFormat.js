@@ -60,7 +60,12 @@ export const toExportedEntry = entry => {
 };
 
 /** Leaves out a rule's `activeSince`, because a restore starts the rule anew. */
-export const toExportedRecord = ({ queued, activeSince, ...record }) => ({
+export const toExportedRecord = ({
+  queued,
+  unconfirmed,
+  activeSince,
+  ...record
+}) => ({
   ...record,
   createdAt: toIsoTime(record.createdAt),
   updatedAt: toIsoTime(record.updatedAt),

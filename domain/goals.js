@@ -7,25 +7,28 @@ import {
 import { countNonRestDays, getFirstDay } from './streaks';
 import { Mark, countMarks } from './summary';
 
-export const RATE_WINDOW_DAYS = 30;
+const RATE_WINDOW_DAYS = 30;
+
+const getElapsedRange = (habit, range, lastDay) => ({
+  first: Math.max(range.first, parseDateKey(habit.startDate)),
+  last: Math.min(range.last, lastDay),
+});
+
+/** Counts the days of `range` without a slip, from the habit's start through `lastDay`. */
+export const countSlipFreeDays = (habit, summary, range, lastDay) => {
+  const elapsed = getElapsedRange(habit, range, lastDay);
+  return countRangeDays(elapsed) - countMarks(summary, elapsed, Mark.COMPLETED);
+};
 
 /**
  * Counts the days of `range` that earn progress: completions of a build habit,
- * planned ones included, or free days of a break habit through `lastFreeDay`.
+ * planned ones included, or the free days of a break habit that are not rest days.
  */
-export const countProgressDays = (habit, summary, range, lastFreeDay) => {
-  if (habit.kind === 'build') {
-    return countMarks(summary, range, Mark.COMPLETED);
-  }
-  const elapsed = {
-    first: Math.max(range.first, parseDateKey(habit.startDate)),
-    last: Math.min(range.last, lastFreeDay),
-  };
-  return (
-    countNonRestDays(summary, elapsed) -
-    countMarks(summary, elapsed, Mark.COMPLETED)
-  );
-};
+export const countProgressDays = (habit, summary, range, today) =>
+  habit.kind === 'build'
+    ? countMarks(summary, range, Mark.COMPLETED)
+    : countSlipFreeDays(habit, summary, range, today) -
+      countMarks(summary, getElapsedRange(habit, range, today), Mark.REST);
 
 export const getGoalPeriod = (habit, day, weekStart) =>
   habit.goalPeriod === 'week'

@@ -93,5 +93,12 @@ export const mergeRemoteRecord = (local, remote) => {
     : { ...remote, queued: false };
 };
 
-export const mergeIncomingRecord = (local, incoming) =>
-  !local || outranks(incoming, local) ? { ...incoming, queued: true } : local;
+/** `unconfirmed` is local. Until the server answers, the account may turn out to have deleted the record. */
+export const mergeIncomingRecord = (local, incoming) => {
+  if (!local) {
+    return { ...incoming, queued: true, unconfirmed: true };
+  }
+  return outranks(incoming, local)
+    ? { ...local, ...incoming, queued: true }
+    : local;
+};

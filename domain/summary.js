@@ -31,7 +31,7 @@ export const summarizePage = (page, entries) => {
   for (const entry of entries) {
     const bit = 1 << (entry.day - page * PAGE_DAYS);
     masks[Mark.COMPLETED] |= entry.completed ? bit : 0;
-    masks[Mark.REST] |= entry.rest ? bit : 0;
+    masks[Mark.REST] |= entry.rest && !entry.completed ? bit : 0;
     masks[Mark.NOTED] |= entry.note === null ? 0 : bit;
     masks[Mark.LIVE] |= isEntryDeleted(entry) ? 0 : bit;
     masks[Mark.QUEUED] |= entry.queued ? bit : 0;

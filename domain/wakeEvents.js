@@ -21,7 +21,7 @@ const getFirstUnfiredDay = (rule, today) => {
   }
   // Travel moves the date back by a day at most. More means the clock was wrong.
   const lastFiredDay = parseDateKey(rule.lastFiredDate);
-  return lastFiredDay > today + 1 ? today : lastFiredDay + 1;
+  return lastFiredDay > today + 1 ? -Infinity : lastFiredDay + 1;
 };
 
 export const listTimeEvents = (state, { now, today, calendar }) =>
@@ -112,7 +112,10 @@ export const applyEvent = (entry, event, formatWorkoutNote) => {
     dueAt: Math.max(at, rule.activeSince),
     workoutRef: workout.id,
   });
-  return addWorkoutNote(completed, formatWorkoutNote(workout));
+  const wasNoteEditedSince = entry.noteStamp > at;
+  return wasNoteEditedSince
+    ? completed
+    : addWorkoutNote(completed, formatWorkoutNote(workout));
 };
 
 /** Returns the next instant at which a rule is due or the day changes. */

@@ -4,7 +4,7 @@ import { getGoalPeriod, getPeriodProgress } from './goals';
 import { getDueTime } from './rules';
 import { getDaysFree } from './streaks';
 
-export const SNAPSHOT_DAYS = 14;
+const SNAPSHOT_DAYS = 14;
 
 /** Returns the earliest minute of the day at which a time rule will complete `entry`, or null. */
 const getAutoMinute = (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from './useDateFormatter';
 
 /** Returns `describeChallenge(evaluation)`, which gives its `dates`, `progress` and `result` as text. */
-export const useChallengeDescriber = habit => {
+export const useChallengeDescriber = () => {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   return ({ challenge, window, count, status }) => ({
@@ -10,7 +10,7 @@ export const useChallengeDescriber = habit => {
       first: formatDate(window.first),
       last: formatDate(window.last),
     }),
-    progress: t(`challenges.progress.${habit.kind}`, {
+    progress: t(`challenges.progress.${challenge.kind}`, {
       done: count,
       count: challenge.target,
     }),

@@ -1,5 +1,5 @@
 /** The only values that reach an analytics backend. An event has no payload. */
-export const ANALYTICS_EVENTS = Object.freeze([
+const ANALYTICS_EVENTS = Object.freeze([
   'app_started',
   'render_error',
   'habit_created',

@@ -39,6 +39,15 @@ export const createDeviceRepository = buffer => ({
     );
   },
 
+  /** Returns a document out of raw stored `values`, or null if it is missing or unreadable. */
+  findDocument(values, name) {
+    try {
+      return JSON.parse(values[getDocumentKey(name)]);
+    } catch {
+      return null;
+    }
+  },
+
   writeDocument: (name, document) =>
     buffer.write(getDocumentKey(name), JSON.stringify(document)),
 });

@@ -11,6 +11,9 @@ const BLOCK_PAGES = 60;
 export const getOwnerPrefix = userId =>
   userId === null ? 'guest/' : `users/${userId}/`;
 
+export const isKeyOfOtherAccount = (key, userId) =>
+  key.startsWith('users/') && !key.startsWith(getOwnerPrefix(userId));
+
 const getIndexKey = userId => `${getOwnerPrefix(userId)}index`;
 
 /**

@@ -71,6 +71,13 @@ export const createPageRepository = buffer => {
       buffer.write(key, encodePage(address.page, entries));
     },
 
+    /** Copies a page without decoding it. Rejects if it cannot be read. */
+    async copyRawPage(fromAddress, toAddress) {
+      const key = getPageKey(fromAddress);
+      const { [key]: text } = await buffer.readMany([key]);
+      buffer.write(getPageKey(toAddress), text ?? '');
+    },
+
     trimCache() {
       for (const key of cache.keys()) {
         if (cache.size <= CACHE_CAPACITY) {

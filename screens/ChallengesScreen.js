@@ -50,11 +50,11 @@ const ChallengesScreen = ({ navigation, route }) => {
         </Surface>
       )}
       <Section title={t('challenges.shelf')}>
-        <MedalShelf habit={habit} evaluations={finished} />
+        <MedalShelf evaluations={finished} />
       </Section>
       {finished.length > 0 && (
         <Section title={t('challenges.finished')}>
-          <FinishedChallenges habit={habit} evaluations={finished} />
+          <FinishedChallenges evaluations={finished} />
         </Section>
       )}
       {isStarting && (

@@ -9,6 +9,7 @@ import PillButton from '../components/common/PillButton';
 import HabitDetail from '../components/detail/HabitDetail';
 import HabitList from '../components/today/HabitList';
 import { defineStyles } from '../context/ThemeContext';
+import { isLive } from '../domain/records';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { selectActiveHabitIds } from '../store/selectors';
@@ -23,6 +24,9 @@ const TodayScreen = ({ navigation }) => {
   const { width, height } = useWindowDimensions();
   const today = useStoreValue(state => state.today);
   const habitIds = useStoreValue(selectActiveHabitIds);
+  const hasHabits = useStoreValue(state =>
+    Object.values(state.habits).some(isLive),
+  );
   const [chosenId, setChosenId] = useState(null);
   const isSplit = width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
   const selectedId = habitIds.includes(chosenId) ? chosenId : habitIds[0];
@@ -37,18 +41,28 @@ const TodayScreen = ({ navigation }) => {
   const addHabit = segment => navigation.navigate('AddHabit', { segment });
 
   const header = { title: t('common.today'), subtitle: formatDay(today) };
-  const addButton = (
-    <PillButton
-      variant="header"
-      icon="plus"
-      label={t('common.add')}
-      onPress={() => addHabit('pick')}
-    />
+  const actions = (
+    <>
+      {hasHabits && (
+        <IconButton
+          icon="magnify"
+          color="onBrand"
+          label={t('day.search.title')}
+          onPress={() => navigation.navigate('NoteSearch')}
+        />
+      )}
+      <PillButton
+        variant="header"
+        icon="plus"
+        label={t('common.add')}
+        onPress={() => addHabit('pick')}
+      />
+    </>
   );
 
   if (habitIds.length === 0) {
     return (
-      <Page {...header} actions={addButton}>
+      <Page {...header} actions={actions}>
         <EmptyState title={t('habit.empty.title')} body={t('habit.empty.body')}>
           <PillButton
             label={t('habit.empty.pick')}
@@ -59,6 +73,13 @@ const TodayScreen = ({ navigation }) => {
             label={t('habit.empty.write')}
             onPress={() => addHabit('write')}
           />
+          {hasHabits && (
+            <PillButton
+              variant="quiet"
+              label={t('settings.archived.title')}
+              onPress={() => navigation.navigate('ArchivedHabits')}
+            />
+          )}
         </EmptyState>
       </Page>
     );
@@ -67,15 +88,7 @@ const TodayScreen = ({ navigation }) => {
   return (
     <View style={styles.screen}>
       <View style={isSplit ? styles.listPane : styles.fullPane}>
-        <HeaderBand {...header}>
-          <IconButton
-            icon="magnify"
-            color="onBrand"
-            label={t('day.search.title')}
-            onPress={() => navigation.navigate('NoteSearch')}
-          />
-          {addButton}
-        </HeaderBand>
+        <HeaderBand {...header}>{actions}</HeaderBand>
         <HabitList
           habitIds={habitIds}
           selectedId={isSplit ? selectedId : null}

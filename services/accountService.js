@@ -75,11 +75,19 @@ export const createAccountService = ({
           : releaseStore(false),
       ),
 
-    deleteAccount: (password, { keepHabits }) =>
-      leaveAccount(async identity => {
+    async deleteAccount(password, { keepHabits }) {
+      await syncService.waitUntilSettled();
+      if (keepHabits && !store.getState().sync.isCaughtUp) {
+        throw Object.assign(
+          new Error('keepHabits needs a store that has caught up'),
+          { code: 'amble/not-caught-up' },
+        );
+      }
+      await leaveAccount(async identity => {
         await identity.deleteAccount(password);
         await releaseStore(keepHabits);
-      }),
+      });
+    },
 
     /** Keeps the habits under no account, after the account was deleted elsewhere. */
     detachFromAccount,

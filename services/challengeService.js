@@ -1,7 +1,6 @@
 import {
   MAX_WINDOW_DAYS,
   MIN_WINDOW_DAYS,
-  getChallengeWindow,
   settleChallenges,
 } from '../domain/challenges';
 import { toDateKey } from '../domain/days';
@@ -16,54 +15,6 @@ import {
   selectHabit,
   selectSummary,
 } from '../store/selectors';
-
-const storeResults = (transaction, habitId, challenges) => {
-  const { state } = transaction;
-  const habit = selectHabit(state, habitId);
-  if (habit) {
-    settleChallenges(
-      habit,
-      challenges,
-      selectSummary(state, habitId),
-      transaction,
-    ).forEach(challenge => transaction.putRecord('challenges', challenge));
-  }
-};
-
-/** Stores the medals of closed windows that overlap `range`, so that the edit cannot lower them. */
-export const storeResultsBeforeEdit = (transaction, habitId, range) =>
-  storeResults(
-    transaction,
-    habitId,
-    listChildren(transaction.state.challenges, habitId).filter(challenge => {
-      const { first, last } = getChallengeWindow(challenge);
-      return (
-        last < transaction.today && first <= range.last && last >= range.first
-      );
-    }),
-  );
-
-/**
- * Stores the results of the challenges that are not yet final. A stored
- * medal is never lowered, so an account waits until it has received every entry.
- */
-export const storeDueResults = transaction => {
-  const { session, sync, challenges } = transaction.state;
-  if (session.isSignedIn && !sync.isCaughtUp) {
-    return;
-  }
-  const habitIds = Object.values(challenges)
-    .filter(isLive)
-    .filter(
-      challenge =>
-        challenge.status === 'active' ||
-        getChallengeWindow(challenge).last >= transaction.today,
-    )
-    .map(challenge => challenge.habitId);
-  for (const habitId of new Set(habitIds)) {
-    storeResults(transaction, habitId, listChildren(challenges, habitId));
-  }
-};
 
 const isIntegerInRange = (value, min, max) =>
   Number.isInteger(value) && value >= min && value <= max;
@@ -95,6 +46,7 @@ export const createChallengeService = ({ database, trackEvent }) => ({
       const challenge = createRecord(
         {
           habitId,
+          kind: habit.kind,
           target,
           windowDays,
           startDate: toDateKey(Math.min(startDay ?? today, today)),
@@ -105,7 +57,12 @@ export const createChallengeService = ({ database, trackEvent }) => ({
         Math.max(now, ...previous.map(({ createdAt }) => createdAt + 1)),
       );
       transaction.putRecord('challenges', challenge);
-      storeResults(transaction, habitId, [...previous, challenge]);
+      settleChallenges(
+        habit,
+        [...previous, challenge],
+        selectSummary(state, habitId),
+        transaction,
+      ).forEach(settled => transaction.putRecord('challenges', settled));
     });
   },
 

@@ -21,7 +21,7 @@ const PAGES_PER_PART = 40;
 
 const listResolvedChallenges = (state, habit, time) =>
   selectChallengeEvaluations(state, habit, time.today).map(evaluation =>
-    resolveChallenge(habit, selectSummary(state, habit.id), evaluation, time),
+    resolveChallenge(evaluation, time),
   );
 
 export const createExportService = ({

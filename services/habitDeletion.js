@@ -11,7 +11,7 @@ import { selectSummary } from '../store/selectors';
 export const deleteChildEntry = (entry, { updatedAt }) =>
   setEffort(
     setNote(
-      setCompletion(entry, { completed: false }, updatedAt),
+      setCompletion(entry, { completed: false, rest: false }, updatedAt),
       null,
       updatedAt,
     ),

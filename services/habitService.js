@@ -1,7 +1,11 @@
 import { createHabit, editHabit, setHabitArchived } from '../domain/habits';
 import { editRecord, listChildren } from '../domain/records';
 import { editRule, listRuleTypes } from '../domain/rules';
-import { selectHabit, selectSignedInUserId } from '../store/selectors';
+import {
+  selectChallengeEvaluations,
+  selectHabit,
+  selectSignedInUserId,
+} from '../store/selectors';
 import { deleteChildren } from './habitDeletion';
 
 const putCardLayout = (
@@ -23,6 +27,16 @@ const switchOffUnofferedRules = ({ state, now, putRecord }, habit) =>
         'rules',
         editRule(rule, { active: false, awaitsPermission: false }, now),
       ),
+    );
+
+const cancelChallengeOfOtherKind = ({ state, now, today, putRecord }, habit) =>
+  selectChallengeEvaluations(state, habit, today)
+    .filter(
+      ({ status, challenge }) =>
+        status === 'active' && challenge.kind !== habit.kind,
+    )
+    .forEach(({ challenge }) =>
+      putRecord('challenges', editRecord(challenge, { deleted: true }, now)),
     );
 
 export const createHabitService = ({ database, trackEvent }) => {
@@ -57,6 +71,7 @@ export const createHabitService = ({ database, trackEvent }) => {
           const edited = editHabit(habit, fields, transaction.now);
           transaction.putRecord('habits', edited);
           switchOffUnofferedRules(transaction, edited);
+          cancelChallengeOfOtherKind(transaction, edited);
         }
       }),
 

@@ -1,16 +1,16 @@
-import { deriveId } from '../domain/ids';
+import { getChallengeWindow } from '../domain/challenges';
 import { ImportError } from '../domain/importing/ImportError';
 import { assertFileSize } from '../domain/importing/limits';
-import { mergeIncomingEntry, mergeIncomingRecord } from '../domain/merge';
+import { findRestorableId, rekeyBundle } from '../domain/restoration';
 import { i18n } from '../locales/i18n';
 import {
   selectChallengeEvaluations,
   selectHabit,
   selectSignedInUserId,
 } from '../store/selectors';
-import { getChallengeWindow } from '../domain/challenges';
 import { splitIntoChunks } from '../utils/collections';
 import { createYielder } from '../utils/timeSlices';
+import { putIncomingEntries, putIncomingRecords } from './incomingData';
 
 const ENTRIES_PER_COMMIT = 1500;
 
@@ -20,22 +20,20 @@ export const describeImportError = error =>
     ? i18n.t(`importReport.errors.${error.code}`, error.details)
     : i18n.t('importReport.errors.unreadableFile');
 
-/** Deletion is final, so a deleted habit returns under an id derived from its old one. */
-const findRestorableId = (habits, id) =>
-  habits[id]?.deleted ? findRestorableId(habits, deriveId('restored', id)) : id;
-
 /** A challenge that the user has running here is newer than one that is running in the file. */
-const conflictsWithRunningChallenge = ({ state, today }, habit, challenge) =>
+const conflictsWithRunningChallenge = ({ state, today }, challenge) =>
   challenge.status === 'active' &&
   getChallengeWindow(challenge).last >= today &&
-  selectChallengeEvaluations(state, habit, today).some(
-    ({ status }) => status === 'active',
-  );
+  selectChallengeEvaluations(
+    state,
+    selectHabit(state, challenge.habitId),
+    today,
+  ).some(({ status }) => status === 'active');
 
 /** Not every tracker's file tells a slip from a completion, so days never merge across kinds. */
 const omitKindConflicts = (content, habits) => {
   const conflicts = content.bundles.filter(({ habit }) => {
-    const local = habits[findRestorableId(habits, habit.id)];
+    const local = habits[findRestorableId(id => habits[id], habit.id)];
     return content.format !== 'amble' && local && local.kind !== habit.kind;
   });
   if (conflicts.length === 0) {
@@ -63,69 +61,46 @@ export const createImportService = ({
   trackEvent,
 }) => {
   /** Merges one habit in several commits. Each is idempotent, so an interrupted import can be repeated. */
-  const importBundle = async (bundle, onEntriesImported) => {
-    const habitId = findRestorableId(store.getState().habits, bundle.habit.id);
-    const toChildId = id =>
-      habitId === bundle.habit.id || id === null ? id : deriveId(habitId, id);
-
-    const putIncoming = ({ state, putRecord }, collection, record) =>
-      putRecord(
-        collection,
-        mergeIncomingRecord(state[collection][record.id], record),
-      );
+  const importBundle = async (bundle, session, onEntriesImported) => {
+    const { habits } = store.getState();
+    const { habit, entries, rules, challenges } = rekeyBundle(
+      bundle,
+      id => habits[id],
+    );
+    const { userId } = habits[habit.id] ?? {
+      userId: selectSignedInUserId({ session }),
+    };
 
     const commitOrThrow = async compute => {
-      if (!(await database.commit(compute))) {
+      const isSaved = await database.commit(transaction => {
+        if (transaction.state.session !== session) {
+          throw new ImportError('accountChanged');
+        }
+        if (!transaction.state.habits[habit.id]?.deleted) {
+          compute(transaction);
+        }
+      });
+      if (!isSaved) {
         throw new ImportError('notSaved');
       }
     };
 
-    await commitOrThrow(transaction => {
-      const { state } = transaction;
-      const { userId } = state.habits[habitId] ?? {
-        userId: selectSignedInUserId(state),
-      };
-      putIncoming(transaction, 'habits', {
-        ...bundle.habit,
-        id: habitId,
-        userId,
-      });
-    });
-
-    for (const entries of splitIntoChunks(bundle.entries, ENTRIES_PER_COMMIT)) {
-      await commitOrThrow(({ state, updateEntry }) => {
-        for (const entry of selectHabit(state, habitId) ? entries : []) {
-          const incoming = entry.ruleId
-            ? { ...entry, ruleId: toChildId(entry.ruleId) }
-            : entry;
-          updateEntry(habitId, entry.day, local =>
-            mergeIncomingEntry(local, incoming),
-          );
-        }
-      });
-      await onEntriesImported(entries.length);
+    await commitOrThrow(transaction =>
+      putIncomingRecords(transaction, 'habits', [habit], userId),
+    );
+    for (const chunk of splitIntoChunks(entries, ENTRIES_PER_COMMIT)) {
+      await commitOrThrow(transaction =>
+        putIncomingEntries(transaction, chunk),
+      );
+      await onEntriesImported(chunk.length);
     }
-
     // Challenges go last, so that none is judged on part of the entries.
     await commitOrThrow(transaction => {
-      const habit = selectHabit(transaction.state, habitId);
-      if (!habit) {
-        return;
-      }
-      const putChild = (collection, record) =>
-        putIncoming(transaction, collection, {
-          ...record,
-          id: toChildId(record.id),
-          habitId,
-          userId: habit.userId,
-        });
-      bundle.rules.forEach(rule => putChild('rules', rule));
-      bundle.challenges
-        .filter(
-          challenge =>
-            !conflictsWithRunningChallenge(transaction, habit, challenge),
-        )
-        .forEach(challenge => putChild('challenges', challenge));
+      const accepted = challenges.filter(
+        challenge => !conflictsWithRunningChallenge(transaction, challenge),
+      );
+      putIncomingRecords(transaction, 'rules', rules, userId);
+      putIncomingRecords(transaction, 'challenges', accepted, userId);
     });
   };
 
@@ -152,9 +127,10 @@ export const createImportService = ({
         (sum, { entries }) => sum + entries.length,
         0,
       );
+      const { session } = store.getState();
       let importedCount = 0;
       for (const bundle of bundles) {
-        await importBundle(bundle, entryCount => {
+        await importBundle(bundle, session, entryCount => {
           importedCount += entryCount;
           return reportProgress(importedCount / totalCount);
         });

@@ -37,7 +37,7 @@ export const createLifecycleService = ({
   const handleForeground = async () => {
     syncService.reconnect();
     await wakeService.wake();
-    reminderService.requestPermissionIfNeeded();
+    await reminderService.reviewPermission();
   };
 
   return {
@@ -75,7 +75,7 @@ export const createLifecycleService = ({
 
     handleBackground: publishChanges,
 
-    retryStorage: database.retryStorage,
+    retryStorage: () => database.retryStorage().then(handleForeground),
 
     /** Resolves when the system may suspend the app again. */
     async handleBackgroundWake() {

@@ -1,5 +1,6 @@
 import { toDateKey } from '../domain/days';
 import { getAutomaticStamp } from '../domain/stamps';
+import { getPage } from '../domain/summary';
 import {
   applyEvent,
   getNextWakeTime,
@@ -11,7 +12,7 @@ import {
 import { i18n } from '../locales/i18n';
 import { watchFields } from '../store/appStore';
 import { coalesce } from '../utils/coalesce';
-import { storeDueResults } from './challengeService';
+import { storeDueResults } from './challengeResults';
 import { WORKOUT_RETENTION_MS } from './workoutService';
 
 const formatWorkoutNote = ({ type, minutes }) =>
@@ -22,7 +23,10 @@ const formatWorkoutNote = ({ type, minutes }) =>
 
 const recordFiredTimes = (transaction, timeEvents) => {
   // A rule's events are in order, so its last one is the version that remains.
-  for (const { rule, day } of timeEvents) {
+  const newEvents = timeEvents.filter(
+    ({ rule, day }) => toDateKey(day) > (rule.lastFiredDate ?? ''),
+  );
+  for (const { rule, day } of newEvents) {
     transaction.putRecord('rules', {
       ...rule,
       lastFiredDate: toDateKey(day),
@@ -60,8 +64,15 @@ const replayEvents = (transaction, inboxRecords, workouts) => {
       applyEvent(entry, event, formatWorkoutNote),
     );
   }
-  recordFiredTimes(transaction, timeEvents);
-  recordFiredWorkouts(transaction, workoutEvents);
+  // A habit's events stay due while one of them falls on an unreadable page.
+  const blockedHabitIds = events
+    .filter(({ habitId, day }) =>
+      transaction.isPageUnreadable(habitId, getPage(day)),
+    )
+    .map(event => event.habitId);
+  const isApplied = event => !blockedHabitIds.includes(event.habitId);
+  recordFiredTimes(transaction, timeEvents.filter(isApplied));
+  recordFiredWorkouts(transaction, workoutEvents.filter(isApplied));
 };
 
 /** Brings the data up to the present: rule times, workouts, widget taps, then challenges. */

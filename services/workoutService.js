@@ -46,7 +46,11 @@ export const createWorkoutService = ({ store, database, workoutSource }) => {
       const permission = await readPermission(
         workoutSource.requestPermission(),
       );
-      return permission === 'granted' || permission === 'unknown';
+      const hasAccess = permission === 'granted' || permission === 'unknown';
+      if (hasAccess) {
+        await activateWaitingRules();
+      }
+      return hasAccess;
     },
 
     async readRecentWorkouts() {

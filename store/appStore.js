@@ -16,6 +16,7 @@ export const DEVICE_DEFAULTS = {
 
 export const IDLE_SYNC = {
   isCaughtUp: false,
+  caughtUpDay: null,
   problem: null,
   sentCount: 0,
   receivedCount: 0,

@@ -195,3 +195,42 @@ describe('deleting an account', () => {
     expect(await listAllServerDocuments(userId)).toHaveLength(1);
   });
 });
+
+describe.each([
+  ['a new device', () => createCloudDevice()],
+  [
+    'a device that knows of the deletion',
+    async device => {
+      await device.accountService.signOut({ keepHabits: true });
+      await device.accountService.signUp(createEmail(), PASSWORD);
+      await device.accountService.signOut({ keepHabits: false });
+      return device;
+    },
+  ],
+])(
+  'a habit that the account has deleted, restored while signed out on %s',
+  (_, prepareDevice) => {
+    test('survives signing in, with what was added to it', async () => {
+      const { device: phone, habitId, email } = await createSignedInDevice();
+      await phone.toggleDates(habitId, '2026-05-01');
+      await addTimeRule(phone, habitId);
+      const backup = await phone.exportData();
+      await phone.habitService.deleteHabit(habitId);
+      await phone.waitForStatus();
+
+      const device = await prepareDevice(phone);
+      await device.importFile(backup);
+      await device.saveDate(habitId, '2026-06-01', { note: 'Back again' });
+      await device.accountService.signIn(email, PASSWORD);
+      await device.waitForStatus();
+      expect(await device.exportData()).toMatchObject({
+        habits: [{ name: 'Read' }],
+        entries: [
+          { date: '2026-05-01', completed: true },
+          { note: 'Back again' },
+        ],
+        rules: [{ type: 'time' }],
+      });
+    });
+  },
+);

@@ -41,6 +41,7 @@ const buildDocuments = userId => {
   );
   const challenge = {
     habitId: habit.id,
+    kind: 'build',
     target: 5,
     windowDays: 7,
     startDate: '2026-06-01',
@@ -227,7 +228,7 @@ test.each([
   ['entries', 'note', '🪥'.repeat(140), 'x'.repeat(281)],
   ['entries', 'date', '2026-12-31', '31/12/2026'],
   ['entries', 'effort', 'impossible', 'extreme'],
-  ['entries', 'rest', false, true],
+  ['entries', 'rest', true, 1],
   ['rules', 'timeOfDay', '23:59', '24:00'],
   ['rules', 'weekdays', [0, 6], [7]],
   ['rules', 'workoutTypes', WORKOUT_TYPES, ['admin']],

@@ -228,3 +228,69 @@ test('a history of several pages survives an interrupted upload and reaches a ne
     );
   expect(await listEntries(tablet)).toEqual(await listEntries(phone));
 });
+
+test('devices that disagree on the date settle a medal and keep the next challenge', async () => {
+  const { devices, habitId } = await createSyncedDevices(2);
+  const [phone, tablet] = devices;
+  await tablet.preferenceService.updateSettings({ dayEndHour: 3 });
+  await phone.habitService.updateHabit(habitId, { kind: 'break' });
+  await phone.challengeService.startChallenge(habitId, {
+    target: 7,
+    windowDays: 7,
+  });
+  await Promise.all(devices.map(device => device.wake('2026-06-08 00:30')));
+  await waitUntil(() =>
+    expect(Object.values(tablet.getState().challenges)).toMatchObject([
+      { status: 'gold' },
+    ]),
+  );
+  await phone.challengeService.startChallenge(habitId, {
+    target: 5,
+    windowDays: 7,
+  });
+  await expectOnAll(devices, {
+    challenges: [{ status: 'gold' }, { status: 'active' }],
+  });
+});
+
+test('completions that sync withdraws earn no medal', async () => {
+  const { devices, habitId } = await createSyncedDevices(2);
+  const [phone, tablet] = devices;
+  const ruleId = await addTimeRule(phone, habitId);
+  await phone.challengeService.startChallenge(habitId, {
+    target: 5,
+    windowDays: 7,
+  });
+  await expectOnAll(devices, {
+    rules: [{ active: true }],
+    challenges: [{ status: 'active' }],
+  });
+  tablet.setOnline(false);
+  await phone.ruleService.setRuleActive(ruleId, false);
+  await Promise.all(devices.map(device => device.wake('2026-06-22 08:00')));
+  await phone.waitForStatus();
+  await tablet.toggleDates(habitId, '2026-06-03');
+  await reconnectInOrder([tablet]);
+  await expectOnAll(devices, {
+    entries: [],
+    challenges: [{ status: 'ended' }],
+  });
+});
+
+test('an unreadable page with a queued day sets error instead of being sent', async () => {
+  const {
+    devices: [phone],
+    habitId,
+  } = await createSyncedDevices(1);
+  phone.setOnline(false);
+  await phone.toggleDates(habitId, '2025-01-01');
+  phone.storage.values.set(
+    [...phone.storage.values.keys()].find(key => key.includes('/entries/')),
+    '[[',
+  );
+  phone.stop();
+  phone.setOnline(true);
+  await phone.restart();
+  await phone.waitForStatus('error');
+  expect(await listServerDocuments(phone.getUserId(), 'entries')).toEqual([]);
+});

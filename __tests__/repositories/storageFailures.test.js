@@ -14,6 +14,9 @@ const SESSION = {
 };
 const getHabitId = device => Object.keys(device.getState().habits)[0];
 
+const adoptHabits = device =>
+  device.database.switchSession(SESSION, { from: null, to: SESSION.userId });
+
 const STEPS = [
   device => device.addHabit(),
   device => device.toggleDates(getHabitId(device), '2026-06-01'),
@@ -35,8 +38,7 @@ const STEPS = [
       { first: 20600, last: 20650 },
       true,
     ),
-  device =>
-    device.database.switchSession(SESSION, { from: null, to: SESSION.userId }),
+  device => adoptHabits(device),
   device => device.toggleDates(getHabitId(device), '2026-05-01'),
   device => device.habitService.deleteHabit(getHabitId(device)),
 ];
@@ -153,6 +155,15 @@ describe('stored data that cannot be used', () => {
     expect(device.storage.values).toEqual(storedValues);
   });
 
+  test('adoption moves an unreadable page as it is', async () => {
+    const { device } = await restartWithValue('entries/', '[[1,');
+    await adoptHabits(device);
+    expect([...device.storage.values]).toContainEqual([
+      expect.stringMatching(/^users\/account\/entries/),
+      '[[1,',
+    ]);
+  });
+
   test('an unreadable page leaves other days editable', async () => {
     const { device, habitId } = await restartWithValue('entries/', '[[1,');
     await device.toggleDates(habitId, '2026-06-01');
@@ -193,13 +204,55 @@ describe('with ten years of history', () => {
   test('adoption moves more keys than SQLite takes in one statement', async () => {
     const device = await setUpHistory(9);
     const expected = await readContent(device);
-    await device.database.switchSession(SESSION, {
-      from: null,
-      to: SESSION.userId,
-    });
+    await adoptHabits(device);
     expect(
       [...device.storage.values.keys()].filter(key => key.startsWith('guest/')),
     ).toEqual([]);
     expect(await readContent(device)).toBe(expected);
   });
+});
+
+describe('while pages cannot be read', () => {
+  /** Restarts with a completion on 1 June, whose page is then not in memory. */
+  const setUpReadFailure = async () => {
+    const { device, habitId } = await createDeviceWithHabit();
+    await device.toggleDates(habitId, '2026-06-01');
+    await addTimeRule(device, habitId);
+    const { getMany } = device.storage;
+    const failure = jest
+      .spyOn(device.storage, 'getMany')
+      .mockImplementation(keys =>
+        keys[0].includes('entries/')
+          ? Promise.reject(new Error('busy'))
+          : getMany(keys),
+      );
+    await device.restart();
+    return { device, habitId, endFailure: () => failure.mockRestore() };
+  };
+
+  test('adoption is refused, and loses nothing when it is repeated', async () => {
+    const { device, habitId, endFailure } = await setUpReadFailure();
+    await expect(adoptHabits(device)).rejects.toThrow('busy');
+    endFailure();
+    await adoptHabits(device);
+    expect(await device.listCompletedDates(habitId)).toEqual(['2026-06-01']);
+  });
+
+  test('the days of a time rule stay due', async () => {
+    const { device, habitId, endFailure } = await setUpReadFailure();
+    await device.wake('2026-06-04 08:00');
+    endFailure();
+    await device.lifecycleService.retryStorage();
+    expect(await device.listCompletedDates(habitId)).toHaveLength(3);
+  });
+});
+
+test('a raw copy leaves out the store of another account', async () => {
+  const { device } = await createDeviceWithHabit();
+  await adoptHabits(device);
+  await device.database.switchSession({ ...SESSION, userId: 'other' });
+  await device.addHabit({ name: 'Walk' });
+  expect(
+    JSON.stringify(await device.database.readRawValues()).match(/Read|Walk/g),
+  ).toEqual(['Walk']);
 });

@@ -14,6 +14,7 @@ const setUpChallenge = async habit => {
   await startChallenge();
   return {
     device,
+    habitId,
     startChallenge,
     toggleJuneDays: (...days) =>
       device.toggleDates(habitId, ...days.map(day => `2026-06-0${day}`)),
@@ -109,4 +110,33 @@ test.each([
 ])('%j is refused', async fields => {
   const { startChallenge } = await setUpChallenge();
   expect(() => startChallenge(fields)).toThrow(RangeError);
+});
+
+test('slips do not earn a medal when the habit changes kind', async () => {
+  const { device, habitId, toggleJuneDays, listStatuses } =
+    await setUpChallenge({ kind: 'break' });
+  await toggleJuneDays(1, 2, 3, 4, 5, 6);
+  await device.wake('2026-06-08 12:00');
+  await device.habitService.updateHabit(habitId, { kind: 'build' });
+  expect(await listStatuses()).toEqual(['ended']);
+});
+
+test('changing the kind cancels the active challenge', async () => {
+  const { device, habitId, listStatuses } = await setUpChallenge();
+  await device.habitService.updateHabit(habitId, { kind: 'break' });
+  expect(await listStatuses()).toEqual([]);
+});
+
+test('rest days cost a break habit no medal', async () => {
+  const { device, habitId, listStatuses } = await setUpChallenge({
+    kind: 'break',
+  });
+  const first = parseDateKey('2026-06-01');
+  await device.entryService.setRestDays(
+    [habitId],
+    { first, last: first + 4 },
+    true,
+  );
+  await device.wake('2026-06-08 12:00');
+  expect(await listStatuses()).toEqual(['gold']);
 });

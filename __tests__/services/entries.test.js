@@ -1,4 +1,5 @@
 import { parseDateKey } from '../../domain/days';
+import { getDayState } from '../../domain/summary';
 import { createDeviceWithHabit } from '../support/createTestDevice';
 
 const TODAY = '2026-06-01';
@@ -76,13 +77,17 @@ test('a break skips the days that are complete', async () => {
   ]);
 });
 
-test('tapping a rest day completes it', async () => {
+test('a tap completes a rest day, and a second tap brings the rest back', async () => {
+  const day = parseDateKey(TODAY);
+  const tapAndReadState = async () => {
+    await device.toggleDates(habitId, TODAY);
+    return getDayState(device.getState().summaries[habitId], day, day);
+  };
   await device.saveDate(habitId, TODAY, { completion: 'rest' });
-  await device.toggleDates(habitId, TODAY);
-  expect(await device.readEntry(habitId, TODAY)).toMatchObject({
-    completed: true,
-    rest: false,
-  });
+  expect([await tapAndReadState(), await tapAndReadState()]).toEqual([
+    'done',
+    'rest',
+  ]);
 });
 
 test('a stored date does not move with the zone or the end of the day', async () => {

@@ -72,3 +72,14 @@ test('a device with reminders asks for permission in the foreground only', async
   await device.wake();
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
+
+test('a denial is noticed as lifted at the next foreground', async () => {
+  const { device } = await createDeviceWithHabit(WITH_REMINDER);
+  for (const notificationPermission of ['denied', 'granted']) {
+    device.system.setState({ notificationPermission });
+    await device.wake();
+    expect(device.getState().notificationPermission).toBe(
+      notificationPermission,
+    );
+  }
+});

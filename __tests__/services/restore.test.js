@@ -222,3 +222,33 @@ test('a mutated file is imported or refused, and a refusal changes nothing', () 
     { numRuns: 600 },
   );
 });
+
+test.each(['2026-05-01 12:00:00Z', '2026-05-01T14:00+0200'])(
+  'the time %s is read',
+  async updatedAt => {
+    const device = await createTestDevice();
+    await device.importFile(changeFirstItem('entries', { updatedAt }));
+    expect((await device.exportData()).entries).toMatchObject([
+      { updatedAt: TIME },
+    ]);
+  },
+);
+
+test('an import stops when the account changes', async () => {
+  const device = await createTestDevice();
+  const content = await device.importService.previewImport(
+    new TextEncoder().encode(JSON.stringify(BASIC_EXPORT)),
+  );
+  const result = device.importService
+    .applyImport(content)
+    .catch(error => error.code);
+  await device.database.switchSession({
+    userId: 'other',
+    email: 'second@amble.test',
+    isSignedIn: true,
+  });
+  expect([await result, device.getState().summaries]).toEqual([
+    'accountChanged',
+    {},
+  ]);
+});

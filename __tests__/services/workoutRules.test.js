@@ -121,3 +121,16 @@ describe('without permission', () => {
     expect(isActive()).toBe(true);
   });
 });
+
+test('a workout leaves a note that the user cleared after it ended', async () => {
+  const { device, habitId } = await createDeviceWithHabit();
+  await addWorkoutRule(device, habitId);
+  await device.saveDate(habitId, TODAY, { note: 'Draft' });
+  await device.saveDate(habitId, TODAY, { note: '' });
+  recordRun(device, { endedAt: '2026-06-01T08:00Z' });
+  await device.wake();
+  expect(await device.readEntry(habitId, TODAY)).toMatchObject({
+    completed: true,
+    note: null,
+  });
+});

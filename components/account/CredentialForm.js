@@ -56,6 +56,11 @@ const CredentialForm = ({ fields, intro, submitLabel, onSubmit, children }) => {
   return (
     <Surface>
       <AppText color="textSecondary">{intro}</AppText>
+      {knownEmail && passwordField && fields.includes('email') && (
+        <AppText color="textSecondary">
+          {t('account.keptHidden', { email: knownEmail })}
+        </AppText>
+      )}
       {fields.includes('email') && (
         <TextField
           {...getTextFieldProps(formik, 'email')}

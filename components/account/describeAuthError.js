@@ -1,4 +1,5 @@
 const KEY_BY_CODE = {
+  'amble/not-caught-up': 'notCaughtUp',
   'auth/invalid-email': 'invalidEmail',
   'auth/missing-email': 'invalidEmail',
   'auth/missing-password': 'missingPassword',

@@ -17,15 +17,18 @@ import TimeField from '../forms/TimeField';
 import WeekdayField from '../forms/WeekdayField';
 
 const createSchema = t => {
-  const onlyFor = (type, schema) =>
+  const restrictToType = (type, schema) =>
     mixed().when('type', ([value]) => (value === type ? schema : mixed()));
   return object({
-    weekdays: onlyFor('time', array().min(1, t('common.weekdaysRequired'))),
-    workoutTypes: onlyFor(
+    weekdays: restrictToType(
+      'time',
+      array().min(1, t('common.weekdaysRequired')),
+    ),
+    workoutTypes: restrictToType(
       'workout',
       array().min(1, t('automations.workoutTypesRequired')),
     ),
-    minMinutes: onlyFor(
+    minMinutes: restrictToType(
       'workout',
       createIntegerSchema(
         0,

@@ -15,7 +15,7 @@ const ActiveChallenge = ({ habit, evaluation }) => {
   const { t } = useTranslation();
   const { challengeService } = useRuntime();
   const { tone } = useHabitTones(habit);
-  const { progress, dates } = useChallengeDescriber(habit)(evaluation);
+  const { progress, dates } = useChallengeDescriber()(evaluation);
   const [isCancelling, setIsCancelling] = useState(false);
   const { challenge, count } = evaluation;
   return (

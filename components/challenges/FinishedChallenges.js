@@ -7,8 +7,8 @@ import Surface from '../common/Surface';
 import TextBlock from '../common/TextBlock';
 import Medal from './Medal';
 
-const FinishedChallenges = ({ habit, evaluations }) => {
-  const describeChallenge = useChallengeDescriber(habit);
+const FinishedChallenges = ({ evaluations }) => {
+  const describeChallenge = useChallengeDescriber();
 
   const renderChallenge = evaluation => {
     const { result, progress, dates } = describeChallenge(evaluation);

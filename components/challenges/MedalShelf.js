@@ -8,10 +8,10 @@ import Row from '../common/Row';
 import Surface from '../common/Surface';
 import Medal from './Medal';
 
-const MedalShelf = ({ habit, evaluations }) => {
+const MedalShelf = ({ evaluations }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const describeChallenge = useChallengeDescriber(habit);
+  const describeChallenge = useChallengeDescriber();
   const earned = evaluations.filter(({ status }) => MEDALS.includes(status));
 
   const renderMedal = evaluation => {

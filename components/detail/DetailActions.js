@@ -13,6 +13,10 @@ import DeleteHabitSheet from '../habit/DeleteHabitSheet';
 // The band reaches this far above the content, so an overscroll shows no gap.
 const OVERSCROLL_HEIGHT = 400;
 
+// On a tablet the next habit takes an archived one's place, under a second tap.
+const DOUBLE_TAP_MS = 400;
+let lastArchiveTime = -Infinity;
+
 /** The lower part of Habit Detail's header band, which scrolls away with the content. */
 const DetailActions = ({ habit, onArchived }) => {
   const { t } = useTranslation();
@@ -23,6 +27,10 @@ const DetailActions = ({ habit, onArchived }) => {
   const habitId = habit.id;
 
   const archiveHabit = () => {
+    if (performance.now() - lastArchiveTime < DOUBLE_TAP_MS) {
+      return;
+    }
+    lastArchiveTime = performance.now();
     habitService.setArchived(habitId, true);
     messageService.showMessage(t('habit.archived'), {
       label: t('common.undo'),
@@ -73,7 +81,7 @@ const useStyles = defineStyles(({ colors, isLargeText }) => ({
   },
   action: {
     flexGrow: 1,
-    minWidth: isLargeText ? 140 : 64,
+    minWidth: isLargeText ? '50%' : 64,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,

@@ -17,7 +17,7 @@ const ChoiceGroup = ({
   const isMultiple = Array.isArray(value);
   const isSelected = option =>
     isMultiple ? value.includes(option) : option === value;
-  const toggleOption = option =>
+  const invertSelection = option =>
     values.filter(candidate =>
       candidate === option ? !isSelected(option) : isSelected(candidate),
     );
@@ -37,7 +37,9 @@ const ChoiceGroup = ({
             spokenLabel={getSpokenLabel?.(option)}
             isSelected={isSelected(option)}
             style={choiceStyle}
-            onPress={() => onChange(isMultiple ? toggleOption(option) : option)}
+            onPress={() =>
+              onChange(isMultiple ? invertSelection(option) : option)
+            }
           />
         ))}
       </Row>

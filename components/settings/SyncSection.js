@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import DetachAccountRow from '../account/DetachAccountRow';
 import AppText from '../common/AppText';
 import PillButton from '../common/PillButton';
 import Row from '../common/Row';
@@ -34,6 +35,7 @@ const SignedOutActions = ({ email }) => {
           onPress={() => navigate('CreateAccount')}
         />
       </Row>
+      {email && <DetachAccountRow />}
     </>
   );
 };

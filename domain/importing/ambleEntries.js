@@ -60,7 +60,7 @@ export const createEntryParser = listName => {
     const note = readField('note', parseText, null);
     const workoutRef = readField('workoutRef', parseText, null);
     entry.completed = readField('completed', parseBoolean);
-    entry.rest = readField('rest', parseBoolean, false) && !entry.completed;
+    entry.rest = readField('rest', parseBoolean, false);
     entry.source = readField('source', parseSource, 'manual');
     entry.workoutRef =
       (workoutRef && normalizeText(workoutRef, MAX_WORKOUT_REF_LENGTH)) || null;

@@ -4,6 +4,7 @@ import {
   MAX_WINDOW_DAYS,
   MIN_WINDOW_DAYS,
   STATUSES_BY_RANK,
+  getChallengeWindow,
 } from '../challenges';
 import { ALL_WEEKDAYS, isDateKey, toDateKey } from '../days';
 import { HABIT_KINDS, MAX_GOAL_COUNTS, getHabitDefaults } from '../habits';
@@ -21,11 +22,15 @@ import {
 import { WORKOUT_TYPES } from '../workoutTypes';
 
 const ISO_TIME_PATTERN =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/;
 
 /** Returns the timestamp of an ISO time that names its offset, or NaN. */
 export const parseIsoTime = value => {
-  const timestamp = ISO_TIME_PATTERN.test(value) ? Date.parse(value) : NaN;
+  const [, date, clockTime, offsetHours = '+00', offsetMinutes = '00'] =
+    (typeof value === 'string' && ISO_TIME_PATTERN.exec(value)) || [];
+  const timestamp = date
+    ? Date.parse(`${date}T${clockTime}${offsetHours}:${offsetMinutes}`)
+    : NaN;
   return timestamp >= 0 ? timestamp : NaN;
 };
 
@@ -37,17 +42,18 @@ const dateKey = string().test({ test: isDateKey, skipAbsent: true });
 const timeOfDay = string().matches(TIME_OF_DAY_PATTERN);
 const pauseTimes = array(time.required()).max(MAX_PAUSE_TIMES).default([]);
 
-const oneOf = values => string().required().lowercase().oneOf(values);
-const integerIn = (min, max) => number().required().integer().min(min).max(max);
-const orNull = schema => schema.nullable().default(null);
-const setOf = schema =>
+const defineEnum = values => string().required().lowercase().oneOf(values);
+const defineInteger = (min, max) =>
+  number().required().integer().min(min).max(max);
+const allowNull = schema => schema.nullable().default(null);
+const defineSet = schema =>
   array(schema).transform(items =>
     Array.isArray(items) ? [...new Set(items)] : (items ?? []),
   );
 
 const recordFields = {
   id,
-  createdAt: orNull(time),
+  createdAt: allowNull(time),
   updatedAt: time.default(LOWEST_STAMP),
   deleted: boolean().default(false),
 };
@@ -60,50 +66,51 @@ export const RECORD_SCHEMAS = {
       .trim()
       .required(),
     emoji: string().default(''),
-    kind: oneOf(HABIT_KINDS),
+    kind: defineEnum(HABIT_KINDS),
     color: string()
       .required()
       .uppercase()
       .matches(/^#[0-9A-F]{6}$/),
     tinted: boolean().default(true),
-    goalPeriod: oneOf(Object.keys(MAX_GOAL_COUNTS)),
+    goalPeriod: defineEnum(Object.keys(MAX_GOAL_COUNTS)),
     goalCount: number().when('goalPeriod', ([goalPeriod]) =>
-      integerIn(1, MAX_GOAL_COUNTS[goalPeriod] ?? MAX_GOAL_COUNTS.month),
+      defineInteger(1, MAX_GOAL_COUNTS[goalPeriod] ?? MAX_GOAL_COUNTS.month),
     ),
-    templateId: orNull(string().matches(/^[\w .:-]{1,60}$/)),
-    startDate: orNull(dateKey),
-    reminderTime: orNull(timeOfDay),
-    reminderWeekdays: setOf(integerIn(0, 6)).default(ALL_WEEKDAYS),
+    templateId: allowNull(string().matches(/^[\w .:-]{1,60}$/)),
+    startDate: allowNull(dateKey),
+    reminderTime: allowNull(timeOfDay),
+    reminderWeekdays: defineSet(defineInteger(0, 6)).default(ALL_WEEKDAYS),
     archived: boolean().default(false),
     pauseTimes,
   }),
   rules: object({
     ...recordFields,
     habitId: id,
-    type: oneOf(RULE_TYPES),
+    type: defineEnum(RULE_TYPES),
     timeOfDay: timeOfDay.when('type', ([type], schema) =>
-      type === 'time' ? schema.required() : orNull(schema),
+      type === 'time' ? schema.required() : allowNull(schema),
     ),
-    weekdays: setOf(integerIn(0, 6)).default([]),
-    workoutTypes: setOf(oneOf(WORKOUT_TYPES)).default([]),
-    minMinutes: orNull(integerIn(0, MAX_MIN_MINUTES)),
-    actionName: orNull(string().matches(/^[a-z0-9-]{1,60}$/)),
-    token: orNull(string().matches(/^[a-z0-9]{16,64}$/)),
+    weekdays: defineSet(defineInteger(0, 6)).default([]),
+    workoutTypes: defineSet(defineEnum(WORKOUT_TYPES)).default([]),
+    minMinutes: allowNull(defineInteger(0, MAX_MIN_MINUTES)),
+    actionName: allowNull(string().matches(/^[a-z0-9-]{1,60}$/)),
+    token: allowNull(string().matches(/^[a-z0-9]{16,64}$/)),
     active: boolean().required(),
     awaitsPermission: boolean().default(false),
-    lastFiredDate: orNull(dateKey),
+    lastFiredDate: allowNull(dateKey),
     pauseTimes,
   }),
   challenges: object({
     ...recordFields,
     habitId: id,
-    windowDays: integerIn(MIN_WINDOW_DAYS, MAX_WINDOW_DAYS),
+    kind: allowNull(defineEnum(HABIT_KINDS)),
+    windowDays: defineInteger(MIN_WINDOW_DAYS, MAX_WINDOW_DAYS),
     target: number().when('windowDays', ([windowDays]) =>
-      integerIn(1, windowDays || MAX_WINDOW_DAYS),
+      defineInteger(1, windowDays || MAX_WINDOW_DAYS),
     ),
     startDate: dateKey.required(),
-    status: oneOf(STATUSES_BY_RANK),
-    finishedAt: orNull(time),
+    status: defineEnum(STATUSES_BY_RANK),
+    finishedAt: allowNull(time),
   }),
 };
 
@@ -137,8 +144,15 @@ export const completeRule = (rule, habit, { now }) => {
   };
 };
 
-export const completeChallenge = challenge => ({
+export const completeChallenge = (challenge, habit, { today }) => ({
   ...challenge,
+  kind: challenge.kind ?? habit.kind,
   createdAt:
     challenge.createdAt ?? Math.max(0, Date.parse(challenge.startDate)),
+  // An open window's status was derived for the export, unless storing it moved the stamp.
+  ...(getChallengeWindow(challenge).last >= today &&
+    challenge.updatedAt === challenge.createdAt && {
+      status: 'active',
+      finishedAt: null,
+    }),
 });

@@ -2,7 +2,10 @@ import { createCalendar } from '../../domain/calendar';
 import { createId } from '../../domain/ids';
 import { createBufferedStorage } from '../../repositories/bufferedStorage';
 import { createDeviceRepository } from '../../repositories/deviceRepository';
-import { createOwnerRepository } from '../../repositories/ownerRepository';
+import {
+  createOwnerRepository,
+  isKeyOfOtherAccount,
+} from '../../repositories/ownerRepository';
 import { createPageRepository } from '../../repositories/pageRepository';
 import { NewerFormatError } from '../../repositories/storageFormat';
 import { DEVICE_DEFAULTS } from '../../store/appStore';
@@ -132,22 +135,33 @@ export const createDatabase = ({ store, storage, clock }) => {
    */
   const switchSession = (session, handover) =>
     runExclusively(async () => {
-      const isTransferred =
-        handover?.to === undefined ||
-        (await transferHabits(handover, repositories));
+      if (handover?.to !== undefined) {
+        await transferHabits(handover, repositories);
+      }
       const data = await loadVisibleData(session);
       deviceRepository.writeDocument('session', session);
       if (handover) {
         ownerRepository.clearIndex(handover.from);
       }
       const isSaved = await buffer.flush();
-      if (handover && isSaved && isTransferred) {
+      if (handover && isSaved) {
         // The keys are unreachable already, and the next handover removes any that remain.
         await ownerRepository.removeKeys(handover.from).catch(() => {});
       }
       await pageRepository.clearCache();
       store.setState({ ...data, session });
     });
+
+  /** Leaves out the stores of other accounts, as far as the session can be read. */
+  const readRawValues = async () => {
+    const values = await buffer.readAll();
+    const session = deviceRepository.findDocument(values, 'session');
+    return Object.fromEntries(
+      Object.entries(values).filter(
+        ([key]) => !session || !isKeyOfOtherAccount(key, session.userId),
+      ),
+    );
+  };
 
   return {
     open,
@@ -164,7 +178,7 @@ export const createDatabase = ({ store, storage, clock }) => {
       return buffer.flush();
     },
     flush: buffer.flush,
-    readRawValues: buffer.readAll,
+    readRawValues,
     stop: buffer.stop,
   };
 };

@@ -94,11 +94,15 @@ export const createTransaction = (state, time, pageRepository) => {
         habitId,
       ),
     listPageEntries: (habitId, page) => openPage(habitId, page).entries,
+    isPageUnreadable: (habitId, page) => openPage(habitId, page).isUnreadable,
     putDocument(name, document) {
       changes.documents[name] = document;
     },
+    /** A cursor must not pass changes that an unreadable page has rejected. */
     putCursor(collection, cursor) {
-      changes.cursors[collection] = cursor;
+      if (!state.hasUnreadablePages && !outcome.hasUnreadablePages) {
+        changes.cursors[collection] = cursor;
+      }
     },
   };
 

@@ -1,7 +1,9 @@
 import { fromEntryDocument } from '../../domain/cloudFormat';
 import { isDateKey } from '../../domain/days';
 import { mergeRemoteEntry, mergeRemoteRecord } from '../../domain/merge';
-import { Mark, listMarkedDays } from '../../domain/summary';
+import { isLive } from '../../domain/records';
+import { rekeyBundle } from '../../domain/restoration';
+import { Mark, listMarkedDays, listPages } from '../../domain/summary';
 import { reviewCompletion } from '../../domain/withdrawal';
 import { selectSummary } from '../../store/selectors';
 import {
@@ -9,6 +11,7 @@ import {
   deleteChildRecord,
   deleteChildren,
 } from '../habitDeletion';
+import { putIncomingEntries, putIncomingRecords } from '../incomingData';
 
 const applyEntry = (transaction, document) => {
   const remote = fromEntryDocument(document);
@@ -60,11 +63,45 @@ const applyRecord = (transaction, collection, document) => {
   }
 };
 
+const readBundle = (transaction, habit) => ({
+  habit,
+  entries: listPages(selectSummary(transaction.state, habit.id)).flatMap(page =>
+    transaction.listPageEntries(habit.id, page),
+  ),
+  rules: transaction.listChildRecords('rules', habit.id),
+  challenges: transaction.listChildRecords('challenges', habit.id),
+});
+
+/** Returns the habits that were imported or adopted here in ignorance of these deletions. */
+const listHabitsToRestore = (transaction, habitDocuments) =>
+  habitDocuments
+    .filter(document => document.deleted)
+    .map(document => transaction.getRecord('habits', document.id))
+    .filter(habit => isLive(habit) && habit.unconfirmed);
+
+const restoreBundle = (transaction, bundle) => {
+  const { habit, entries, rules, challenges } = rekeyBundle(bundle, id =>
+    transaction.getRecord('habits', id),
+  );
+  for (const [collection, records] of Object.entries({
+    habits: [habit],
+    rules,
+    challenges,
+  })) {
+    putIncomingRecords(transaction, collection, records, habit.userId);
+  }
+  putIncomingEntries(transaction, entries);
+};
+
 /** Merges documents that the server holds, and saves `cursor` with the data that it covers. */
 export const applyRemoteChanges = (
   transaction,
   { collection, documents, cursor = 0 },
 ) => {
+  const bundles = listHabitsToRestore(
+    transaction,
+    collection === 'habits' ? documents : [],
+  ).map(habit => readBundle(transaction, habit));
   for (const document of documents) {
     if (collection !== 'entries') {
       applyRecord(transaction, collection, document);
@@ -72,6 +109,7 @@ export const applyRemoteChanges = (
       applyEntry(transaction, document);
     }
   }
+  bundles.forEach(bundle => restoreBundle(transaction, bundle));
   if (cursor > (transaction.state.cursors[collection] ?? 0)) {
     transaction.putCursor(collection, cursor);
   }

@@ -82,6 +82,9 @@ export const startPuller = ({
         cursor: coversOverlap ? cursor : 0,
       });
       setCurrent(collection, isCurrent);
+      if (isCurrent && !isStopped && !unsubscribeByCollection.rules) {
+        pullChildren();
+      }
     };
     unsubscribeByCollection[collection] = cloudRepository.watchChanges(
       collection,
@@ -106,9 +109,16 @@ export const startPuller = ({
     }
   };
 
-  RECORD_COLLECTIONS.forEach(collection =>
-    watchCollection(collection, getSince(collection)),
-  );
-  pullEntries().catch(reportError);
+  // Habits go first, so that a deletion is seen before the tombstones of its children.
+  const pullChildren = () => {
+    clearTimeout(stallTimer);
+    ['rules', 'challenges'].forEach(collection =>
+      watchCollection(collection, getSince(collection)),
+    );
+    pullEntries().catch(reportError);
+  };
+
+  watchCollection('habits', getSince('habits'));
+  startStallTimer();
   return { stop, stopWatchingEntries: () => unsubscribeByCollection.entries() };
 };

@@ -39,7 +39,7 @@ export const createPusher = ({
   const isRefused = document =>
     refusedVersions.size > 0 && refusedVersions.has(JSON.stringify(document));
 
-  const listEntryDocuments = ({ state, getEntry }) => {
+  const listEntryDocuments = ({ state, getEntry, isPageUnreadable }) => {
     const documents = [];
     for (const [habitId, summary] of Object.entries(state.summaries)) {
       const pages =
@@ -47,6 +47,9 @@ export const createPusher = ({
           ? listMarkedPages(summary, Mark.QUEUED)
           : [];
       for (const page of pages.reverse()) {
+        if (isPageUnreadable(habitId, page)) {
+          continue;
+        }
         documents.push(
           ...listPageDays(summary, page, Mark.QUEUED)
             .map(day => toEntryDocument(getEntry(habitId, day), userId))

@@ -1,4 +1,4 @@
-import { IDLE_SYNC, watchFields } from '../../store/appStore';
+import { watchFields } from '../../store/appStore';
 import { selectQueuedCount } from '../../store/syncSelectors';
 import { coalesce } from '../../utils/coalesce';
 import { pickChangedFields } from '../../utils/collections';
@@ -93,11 +93,15 @@ export const createSyncSession = ({
   const canPush = () => !isStopped && getSync().isCaughtUp;
 
   const handleBatchSent = documentCount => {
+    const queuedCount = getQueuedCount();
+    if (queuedCount === 0) {
+      return;
+    }
     updateSync({
       sentCount: getSync().sentCount + documentCount,
       problem: null,
     });
-    if (canPush() && !isUploadingBulk && getQueuedCount() > BULK_CHANGE_COUNT) {
+    if (canPush() && !isUploadingBulk && queuedCount > BULK_CHANGE_COUNT) {
       isUploadingBulk = true;
       puller.stopWatchingEntries();
     }
@@ -121,8 +125,9 @@ export const createSyncSession = ({
       connect();
     } else {
       updateSync({
-        ...IDLE_SYNC,
-        isCaughtUp: true,
+        sentCount: 0,
+        receivedCount: 0,
+        totalCount: 0,
         problem: hasRefusals ? 'refused' : null,
       });
     }
@@ -131,7 +136,7 @@ export const createSyncSession = ({
   const push = () => pusher.pushQueue().then(finishPush, retryLater);
 
   const handleCaughtUp = () => {
-    updateSync({ isCaughtUp: true });
+    updateSync({ isCaughtUp: true, caughtUpDay: database.getTime().today });
     push();
     wake();
   };
