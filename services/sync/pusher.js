@@ -8,6 +8,7 @@ import {
 import { coalesce } from '../../utils/coalesce';
 
 const MAX_CONCURRENT_WRITES = 50;
+const CONTENTION_CODE = 'aborted';
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
 /*
@@ -86,11 +87,12 @@ export const createPusher = ({
       await cloudRepository.writeDocument(collection, document);
       return document;
     } catch (error) {
-      if (!REFUSAL_CODES.includes(error.code)) {
+      if (REFUSAL_CODES.includes(error.code)) {
+        // If the write was stale, merging the server's version makes one that is not.
+        refusedVersions.add(JSON.stringify(document));
+      } else if (error.code !== CONTENTION_CODE) {
         throw error;
       }
-      // If the write was stale, merging the server's version makes one that is not.
-      refusedVersions.add(JSON.stringify(document));
       return cloudRepository.readDocument(collection, document.id);
     }
   };
