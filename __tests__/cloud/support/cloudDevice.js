@@ -39,21 +39,25 @@ export const waitUntil = async assertion => {
 
 export const createEmail = () => `${createId()}@amble.test`;
 
+const replaceCloud = async previous => {
+  const cloud = createEmulatorCloud({
+    appName: createId(),
+    persistence: inMemoryPersistence,
+  });
+  openClouds.add(cloud);
+  if (previous) {
+    await updateCurrentUser(cloud.auth, previous.auth.currentUser);
+    await closeCloud(previous);
+  }
+  return cloud;
+};
+
 /** A test device on the emulators. A restart replaces the Firebase client and keeps only its sign-in. */
 export const createCloudDevice = async options => {
-  let cloud;
-  const loadCloud = async () => {
-    const previous = cloud;
-    cloud = createEmulatorCloud({
-      appName: createId(),
-      persistence: inMemoryPersistence,
-    });
-    openClouds.add(cloud);
-    if (previous) {
-      await updateCurrentUser(cloud.auth, previous.auth.currentUser);
-      await closeCloud(previous);
-    }
-    return cloud;
+  let lastCloud = Promise.resolve(null);
+  const loadCloud = () => {
+    lastCloud = lastCloud.then(replaceCloud);
+    return lastCloud;
   };
   const device = await createTestDevice({ loadCloud, ...options });
   const getSyncStatus = () => selectSyncStatus(device.getState());
