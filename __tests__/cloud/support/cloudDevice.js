@@ -14,6 +14,13 @@ export const PASSWORD = 'amble-test';
 const WAIT_TIMEOUT_MS = 120000;
 const openClouds = new Set();
 
+// Node's fetch parses JSON outside Jest's realm, and Firestore refuses to write foreign arrays back.
+jest
+  .spyOn(Response.prototype, 'json')
+  .mockImplementation(async function parseInTestRealm() {
+    return JSON.parse(await this.text());
+  });
+
 const closeCloud = cloud =>
   openClouds.delete(cloud) && deleteApp(cloud.auth.app);
 
