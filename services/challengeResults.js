@@ -15,9 +15,10 @@ const isAwaitingSync = ({ state: { session, sync }, today }) =>
 /** Leaves out the automatic completions that sync has yet to confirm or withdraw. */
 const getConfirmedSummary = (transaction, habitId, challenges) => {
   const summary = { ...selectSummary(transaction.state, habitId) };
-  for (const { first, last } of isAwaitingSync(transaction)
-    ? challenges.map(getChallengeWindow)
-    : []) {
+  if (!isAwaitingSync(transaction)) {
+    return summary;
+  }
+  for (const { first, last } of challenges.map(getChallengeWindow)) {
     for (let page = getPage(first); page <= getPage(last); page += 1) {
       const entries = transaction.listPageEntries(habitId, page);
       summary[page] = summarizePage(

@@ -11,8 +11,8 @@ import {
   listChildren,
 } from '../domain/records';
 import {
-  selectChallengeEvaluations,
   selectHabit,
+  selectHasActiveChallenge,
   selectSummary,
 } from '../store/selectors';
 
@@ -34,12 +34,7 @@ export const createChallengeService = ({ database, trackEvent }) => ({
     return database.commit(transaction => {
       const { state, today, now } = transaction;
       const habit = selectHabit(state, habitId);
-      const isBlocked =
-        !habit ||
-        selectChallengeEvaluations(state, habit, today).some(
-          ({ status }) => status === 'active',
-        );
-      if (isBlocked) {
+      if (!habit || selectHasActiveChallenge(state, habit, today)) {
         return;
       }
       const previous = listChildren(state.challenges, habitId);

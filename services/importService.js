@@ -4,8 +4,8 @@ import { assertFileSize } from '../domain/importing/limits';
 import { findRestorableId, rekeyBundle } from '../domain/restoration';
 import { i18n } from '../locales/i18n';
 import {
-  selectChallengeEvaluations,
   selectHabit,
+  selectHasActiveChallenge,
   selectSignedInUserId,
 } from '../store/selectors';
 import { splitIntoChunks } from '../utils/collections';
@@ -24,11 +24,7 @@ export const describeImportError = error =>
 const conflictsWithRunningChallenge = ({ state, today }, challenge) =>
   challenge.status === 'active' &&
   getChallengeWindow(challenge).last >= today &&
-  selectChallengeEvaluations(
-    state,
-    selectHabit(state, challenge.habitId),
-    today,
-  ).some(({ status }) => status === 'active');
+  selectHasActiveChallenge(state, selectHabit(state, challenge.habitId), today);
 
 /** Not every tracker's file tells a slip from a completion, so days never merge across kinds. */
 const omitKindConflicts = (content, habits) => {

@@ -41,6 +41,11 @@ export const selectChallengeEvaluations = (state, habit, today) =>
     today,
   );
 
+export const selectHasActiveChallenge = (state, habit, today) =>
+  selectChallengeEvaluations(state, habit, today).some(
+    ({ status }) => status === 'active',
+  );
+
 // Today selects these after every change, and a tap changes neither input.
 let activeIdsCache = {};
 
