@@ -102,6 +102,17 @@ export const resolveChallenge = (evaluation, { today, calendar }) => {
   };
 };
 
+/** Returns the record to store if the evaluated status outranks the stored one, or no record. */
+const listRaisedResult = (evaluation, time) => {
+  const { challenge, status } = evaluation;
+  const rankIncrease = getRank(status) - getRank(challenge.status);
+  // The stamp grows with the rank, so the better of two devices' results wins.
+  const updatedAt = challenge.updatedAt + rankIncrease;
+  return rankIncrease > 0
+    ? [{ ...resolveChallenge(evaluation, time), updatedAt, queued: true }]
+    : [];
+};
+
 /**
  * Returns the challenges whose stored form must change: final results, and all
  * but the first of several that devices started concurrently.
@@ -124,17 +135,16 @@ export const settleChallenges = (habit, challenges, summary, time) => {
       const updatedAt = getAutomaticStamp(challenge.updatedAt);
       return [{ ...challenge, deleted: true, updatedAt, queued: true }];
     }
-    // The stamp grows with the rank, so the better of two devices' results wins.
-    const rankIncrease = getRank(status) - getRank(challenge.status);
-    if (!isFinal || rankIncrease <= 0) {
-      return [];
-    }
-    return [
-      {
-        ...resolveChallenge(evaluation, time),
-        updatedAt: challenge.updatedAt + rankIncrease,
-        queued: true,
-      },
-    ];
+    return isFinal ? listRaisedResult(evaluation, time) : [];
   });
 };
+
+/** Returns the `challenges` whose stored form must change before a new one begins. None stays active. */
+export const closeChallenges = (habit, challenges, summary, time) =>
+  evaluateChallenges(habit, challenges, summary, time.today).flatMap(
+    evaluation => {
+      const status =
+        evaluation.status === 'active' ? 'ended' : evaluation.status;
+      return listRaisedResult({ ...evaluation, status }, time);
+    },
+  );

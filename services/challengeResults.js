@@ -1,4 +1,8 @@
-import { getChallengeWindow, settleChallenges } from '../domain/challenges';
+import {
+  closeChallenges,
+  getChallengeWindow,
+  settleChallenges,
+} from '../domain/challenges';
 import { isAutoCompleted } from '../domain/entries';
 import { listChildren } from '../domain/records';
 import { getPage, summarizePage } from '../domain/summary';
@@ -30,12 +34,17 @@ const getConfirmedSummary = (transaction, habitId, challenges) => {
   return summary;
 };
 
-const storeResults = (transaction, habitId, challenges) => {
+const storeResults = (
+  transaction,
+  habitId,
+  challenges,
+  listResults = settleChallenges,
+) => {
   const habit = selectHabit(transaction.state, habitId);
   if (habit && challenges.length > 0) {
     const summary = getConfirmedSummary(transaction, habitId, challenges);
-    settleChallenges(habit, challenges, summary, transaction).forEach(
-      challenge => transaction.putRecord('challenges', challenge),
+    listResults(habit, challenges, summary, transaction).forEach(challenge =>
+      transaction.putRecord('challenges', challenge),
     );
   }
 };
@@ -49,6 +58,15 @@ export const storeResultsBeforeEdit = (transaction, habitId, day) =>
       const { first, last } = getChallengeWindow(challenge);
       return last < transaction.today && first <= day && day <= last;
     }),
+  );
+
+/** Stores the results of a habit's challenges as a new one begins. */
+export const storeResultsBeforeStart = (transaction, habitId) =>
+  storeResults(
+    transaction,
+    habitId,
+    listChildren(transaction.state.challenges, habitId),
+    closeChallenges,
   );
 
 /** Stores the results of the challenges that are still stored as active. */

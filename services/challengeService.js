@@ -1,8 +1,4 @@
-import {
-  MAX_WINDOW_DAYS,
-  MIN_WINDOW_DAYS,
-  settleChallenges,
-} from '../domain/challenges';
+import { MAX_WINDOW_DAYS, MIN_WINDOW_DAYS } from '../domain/challenges';
 import { toDateKey } from '../domain/days';
 import {
   createRecord,
@@ -10,11 +6,8 @@ import {
   isLive,
   listChildren,
 } from '../domain/records';
-import {
-  selectHabit,
-  selectHasActiveChallenge,
-  selectSummary,
-} from '../store/selectors';
+import { selectHabit, selectHasActiveChallenge } from '../store/selectors';
+import { storeResultsBeforeStart } from './challengeResults';
 
 const isIntegerInRange = (value, min, max) =>
   Number.isInteger(value) && value >= min && value <= max;
@@ -51,13 +44,8 @@ export const createChallengeService = ({ database, trackEvent }) => ({
         habit.userId,
         Math.max(now, ...previous.map(({ createdAt }) => createdAt + 1)),
       );
+      storeResultsBeforeStart(transaction, habitId);
       transaction.putRecord('challenges', challenge);
-      settleChallenges(
-        habit,
-        [...previous, challenge],
-        selectSummary(state, habitId),
-        transaction,
-      ).forEach(settled => transaction.putRecord('challenges', settled));
     });
   },
 

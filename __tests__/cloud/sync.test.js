@@ -253,7 +253,8 @@ test('devices that disagree on the date settle a medal and keep the next challen
   });
 });
 
-test('completions that sync withdraws earn no medal', async () => {
+/** The offline tablet follows a rule, during a challenge, that the phone has switched off. */
+const createStaleTablet = async wakeTime => {
   const { devices, habitId } = await createSyncedDevices(2);
   const [phone, tablet] = devices;
   const ruleId = await addTimeRule(phone, habitId);
@@ -267,8 +268,14 @@ test('completions that sync withdraws earn no medal', async () => {
   });
   tablet.setOnline(false);
   await phone.ruleService.setRuleActive(ruleId, false);
-  await Promise.all(devices.map(device => device.wake('2026-06-22 08:00')));
+  await Promise.all(devices.map(device => device.wake(wakeTime)));
   await phone.waitForStatus();
+  return { devices, habitId };
+};
+
+test('completions that sync withdraws earn no medal', async () => {
+  const { devices, habitId } = await createStaleTablet('2026-06-22 08:00');
+  const [, tablet] = devices;
   await tablet.toggleDates(habitId, '2026-06-03');
   await reconnectInOrder([tablet]);
   await expectOnAll(devices, {
@@ -276,6 +283,29 @@ test('completions that sync withdraws earn no medal', async () => {
     challenges: [{ status: 'ended' }],
   });
 });
+
+test.each([
+  ['closed', '2026-06-22 08:00'],
+  ['open', '2026-06-20 08:00'],
+])(
+  'a new challenge stores no medal for withdrawn days in the %s window before it',
+  async (_, wakeTime) => {
+    const { devices, habitId } = await createStaleTablet(wakeTime);
+    const [, tablet] = devices;
+    await tablet.challengeService.startChallenge(habitId, {
+      target: 7,
+      windowDays: 7,
+    });
+    await reconnectInOrder([tablet]);
+    await expectOnAll(devices, {
+      entries: [],
+      challenges: [
+        { target: 5, status: 'ended' },
+        { target: 7, status: 'active' },
+      ],
+    });
+  },
+);
 
 test('an unreadable page with a queued day sets error instead of being sent', async () => {
   const {
