@@ -38,10 +38,14 @@ export const createOwnerRepository = buffer => {
     return text === null ? [] : parseStoredValue(key, text, Array.isArray);
   };
 
-  /** Must resolve before anything is written for `userId`. */
-  const loadOwner = async userId => {
+  /**
+   * Loads the values whose id passes `includesId`. A summary has its habit's id.
+   * Must resolve before anything is written for `userId`.
+   */
+  const loadOwner = async (userId, includesId = () => true) => {
     const prefix = getOwnerPrefix(userId);
-    const paths = await loadPaths(userId);
+    const allPaths = await loadPaths(userId);
+    const paths = allPaths.filter(path => includesId(path.split('/')[1]));
     const texts = await buffer.readMany(paths.map(path => prefix + path));
     const data = {
       habits: {},
@@ -67,7 +71,7 @@ export const createOwnerRepository = buffer => {
         );
       }
     }
-    pathsByOwner.set(userId, new Set(paths));
+    pathsByOwner.set(userId, new Set(allPaths));
     return data;
   };
 

@@ -25,7 +25,6 @@ const listResolvedChallenges = (state, habit, time) =>
   );
 
 export const createExportService = ({
-  store,
   database,
   historyService,
   files,
@@ -33,7 +32,7 @@ export const createExportService = ({
 }) => {
   /** Resolves to the export's JSON text in parts, so that no string holds a whole history. */
   const buildExport = async onProgress => {
-    const state = store.getState();
+    const state = await database.query(transaction => transaction.state);
     const time = database.getTime();
     const habits = selectOrderedHabits(state);
     const entryParts = [];

@@ -123,7 +123,7 @@ export const createImportService = ({
         (sum, { entries }) => sum + entries.length,
         0,
       );
-      const { session } = store.getState();
+      const session = await database.query(({ state }) => state.session);
       let importedCount = 0;
       for (const bundle of bundles) {
         await importBundle(bundle, session, entryCount => {

@@ -3,6 +3,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { selectActiveHabitIds } from '../../store/selectors';
 import RecoveryPage from './RecoveryPage';
 
 /** Tells the runtime when Today has been drawn, and when the app enters or leaves the foreground. */
@@ -24,14 +25,15 @@ const LifecycleReporter = () => {
   return null;
 };
 
-/** Draws `children` once the store is open. */
+/** Draws `children` once the store is open, or holds the first cards. */
 const StoreGate = ({ children }) => {
   const { lifecycleService } = useRuntime();
   const status = useStoreValue(state => state.status);
-  if (status === 'loading') {
-    return null;
-  }
-  if (status !== 'ready') {
+  const hasCards = useStoreValue(
+    state => selectActiveHabitIds(state).length > 0,
+  );
+  const isReady = status === 'ready';
+  if (!isReady && status !== 'loading') {
     return (
       <RecoveryPage
         textKey={`common.storage.${status}`}
@@ -41,8 +43,8 @@ const StoreGate = ({ children }) => {
   }
   return (
     <>
-      <LifecycleReporter />
-      {children}
+      {isReady && <LifecycleReporter />}
+      {(isReady || hasCards) && children}
     </>
   );
 };

@@ -13,6 +13,14 @@ import { createTransaction } from './transaction';
 import { transferHabits } from './transferHabits';
 import { writeChanges } from './writeChanges';
 
+// Enough cards to fill the tallest tablet.
+const FIRST_SCREEN_HABITS = 10;
+
+const mergeData = (left, right) =>
+  Object.fromEntries(
+    Object.keys(left).map(name => [name, { ...left[name], ...right[name] }]),
+  );
+
 /** Joins the store to the repositories. Every change to the data passes through `commit`. */
 export const createDatabase = ({ store, storage, clock }) => {
   const setFlag = (name, value) => {
@@ -55,25 +63,29 @@ export const createDatabase = ({ store, storage, clock }) => {
   };
 
   /** Signed out, the habits of no account show beside those that an account kept here. */
-  const loadVisibleData = async ({ userId, isSignedIn }) => {
-    const data = await ownerRepository.loadOwner(userId);
-    if (userId !== null && !isSignedIn) {
-      const guestData = await ownerRepository.loadOwner(null);
-      Object.keys(data).forEach(name =>
-        Object.assign(data[name], guestData[name]),
-      );
-    }
-    return data;
+  const loadVisibleData = async ({ userId, isSignedIn }, includesId) => {
+    const data = await ownerRepository.loadOwner(userId, includesId);
+    return userId === null || isSignedIn
+      ? data
+      : mergeData(data, await ownerRepository.loadOwner(null, includesId));
   };
 
+  /** The first habits reach the store while the status is still 'loading', so that Today can draw them. */
   const open = () =>
     runExclusively(async () => {
       try {
         const documents = await deviceRepository.loadDocuments(DEVICE_DEFAULTS);
-        documents.layout.deviceId ??= createId();
-        const data = await loadVisibleData(documents.session);
+        const { session, layout } = documents;
+        layout.deviceId ??= createId();
+        const firstIds = layout.habitOrder.slice(0, FIRST_SCREEN_HABITS);
+        const isFirst = id => firstIds.includes(id);
+
+        const firstData = await loadVisibleData(session, isFirst);
         const { today } = getTime(documents);
-        store.setState({ ...documents, ...data, today, status: 'ready' });
+        store.setState({ ...documents, ...firstData, today });
+
+        const otherData = await loadVisibleData(session, id => !isFirst(id));
+        store.setState({ ...mergeData(firstData, otherData), status: 'ready' });
       } catch (error) {
         const isNewer = error instanceof NewerFormatError;
         store.setState({ status: isNewer ? 'newerFormat' : 'unreadable' });
