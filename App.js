@@ -1,5 +1,5 @@
 import { I18nextProvider } from 'react-i18next';
-import { Platform, StatusBar } from 'react-native';
+import { Platform, StatusBar, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
@@ -18,18 +18,21 @@ import RootNavigator from './navigation/RootNavigator';
 
 const AppContent = () => {
   const { trackEvent } = useRuntime();
+  const styles = useStyles();
   return (
-    <GestureHandlerRootView style={useStyles().root}>
+    <GestureHandlerRootView style={styles.root}>
       {Platform.OS === 'android' && <StatusBar barStyle="light-content" />}
-      <RenderErrorBoundary onError={() => trackEvent('render_error')}>
-        <StoreGate>
-          <DaySheetHost>
-            <RootNavigator />
-          </DaySheetHost>
-        </StoreGate>
-      </RenderErrorBoundary>
+      <View style={styles.screens}>
+        <RenderErrorBoundary onError={() => trackEvent('render_error')}>
+          <StoreGate>
+            <DaySheetHost>
+              <RootNavigator />
+            </DaySheetHost>
+          </StoreGate>
+        </RenderErrorBoundary>
+        <MessageBar />
+      </View>
       <StorageBanner />
-      <MessageBar />
     </GestureHandlerRootView>
   );
 };
@@ -51,6 +54,7 @@ const App = ({ runtime, textScale }) => (
 
 const useStyles = defineStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.background },
+  screens: { flex: 1 },
 }));
 
 export default App;

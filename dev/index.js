@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import { createRuntime } from '../createRuntime';
 import { createPreviewApi } from './previewApi';
@@ -38,6 +39,8 @@ runtime.lifecycleService.start().then(async () => {
   }
 });
 
+// As on a phone, this takes the hidden tab out of the focus order.
+enableScreens();
 enableSpaceKey();
 createRoot(document.getElementById('app')).render(
   <App runtime={runtime} textScale={Number(query.get('fontScale')) || 1} />,

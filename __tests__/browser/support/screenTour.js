@@ -27,6 +27,13 @@ const createTourData = () => {
   return data;
 };
 
+/** Runs in the page. */
+const failStorageMethod = name => {
+  IDBObjectStore.prototype[name] = () => {
+    throw new Error('Storage is unavailable');
+  };
+};
+
 /** Visits every screen and sheet, empty and full, and calls `inspect(name)` on each. */
 export const visitEveryScreen = async (app, inspect) => {
   const isTablet = app.page.viewportSize().width >= 740;
@@ -153,6 +160,16 @@ export const visitEveryScreen = async (app, inspect) => {
     await app.goBack();
   };
 
+  const visitStorageProblems = async () => {
+    await app.showTab('Today');
+    await app.page.evaluate(failStorageMethod, 'put');
+    await app.getDot('Run').click();
+    await inspectOnce('unsaved', 'aren’t saved yet');
+    await app.page.addInitScript(failStorageMethod, 'get');
+    await app.page.reload();
+    await inspectOnce('recovery', 'can’t read your habits');
+  };
+
   await visitEmptyScreens();
   await visitSettings();
   await app.importData(createTourData());
@@ -176,4 +193,5 @@ export const visitEveryScreen = async (app, inspect) => {
     'delete-account',
     'permanently removes',
   );
+  await visitStorageProblems();
 };
