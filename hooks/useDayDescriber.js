@@ -2,7 +2,6 @@ import { Mark, getDayState, hasMark } from '../domain/summary';
 import { i18n } from '../locales/i18n';
 import { getOrInsert } from '../utils/collections';
 import { useDateFormatter } from './useDateFormatter';
-import { useHabitTones } from './useHabitTones';
 
 // Every dot repeats the same few words, and a lookup costs less than a translation.
 const wordsByKey = new Map();
@@ -12,7 +11,6 @@ const translateOnce = key => getOrInsert(wordsByKey, key, () => i18n.t(key));
 /** Returns `describeDay(day)`: the props that draw one day, with its spoken `label`. */
 export const useDayDescriber = ({ habit, summary, today }) => {
   const { formatDay } = useDateFormatter();
-  const { tone } = useHabitTones(habit);
   const { name, kind } = habit;
 
   return day => {
@@ -28,6 +26,6 @@ export const useDayDescriber = ({ habit, summary, today }) => {
     ]
       .filter(Boolean)
       .join(', ');
-    return { day, state, hasNote, kind, tone, isToday, label };
+    return { day, state, hasNote, isToday, label };
   };
 };

@@ -25,6 +25,7 @@ export const COLORS = {
     silver: '#68707A',
     bronze: '#855423',
     onMedal: '#FFFFFF',
+    pressed: 'rgba(0,0,0,0.1)',
     scrim: 'rgba(0,0,0,0.6)',
   },
   dark: {
@@ -52,6 +53,7 @@ export const COLORS = {
     silver: '#C3C8CE',
     bronze: '#CE9A63',
     onMedal: '#131313',
+    pressed: 'rgba(255,255,255,0.12)',
     scrim: 'rgba(0,0,0,0.7)',
   },
 };

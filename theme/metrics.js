@@ -10,6 +10,7 @@ export const RADIUS = {
 export const FONTS = { regular: 'DMSans-Regular', bold: 'DMSans-Bold' };
 
 export const TOUCH_TARGET = 44;
+export const DAY_MARK_SIZE = 40;
 export const PAGE_PADDING = 12;
 export const MAX_CONTENT_WIDTH = 680;
 

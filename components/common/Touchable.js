@@ -1,13 +1,19 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** A button, unless `role` says otherwise, that dims while pressed or disabled. */
-const Touchable = ({ role = 'button', disabled, style, ...props }) => (
+/** A button, unless `role` says otherwise. It dims while disabled, and by default while pressed. */
+const Touchable = ({
+  role = 'button',
+  disabled,
+  style,
+  pressedStyle = styles.pressed,
+  ...props
+}) => (
   <Pressable
     role={role}
     disabled={disabled}
     style={({ pressed }) => [
       style,
-      pressed && styles.pressed,
+      pressed && pressedStyle,
       disabled && styles.disabled,
     ]}
     {...props}

@@ -4,7 +4,6 @@ import { EFFORTS } from '../../domain/entries';
 import { MAX_NOTE_LENGTH } from '../../domain/text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDayDraft } from '../../hooks/useDayDraft';
-import { useHabitTones } from '../../hooks/useHabitTones';
 import Sheet from '../common/Sheet';
 import ChoiceGroup from '../forms/ChoiceGroup';
 import TextField from '../forms/TextField';
@@ -16,7 +15,6 @@ const DaySheet = ({ habit, entry, today, onClose }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatFullDate } = useDateFormatter();
-  const { tone } = useHabitTones(habit);
   const [{ completion, note, effort }, editValues] = useDayDraft(entry);
   const isDone = completion === 'done';
   const doneState = entry.day > today ? 'planned' : 'done';
@@ -31,20 +29,14 @@ const DaySheet = ({ habit, entry, today, onClose }) => {
         testID="day-complete"
         title={t(`day.complete.${habit.kind}`)}
         detail={doneState === 'planned' ? t('day.plannedHint') : undefined}
-        leading={
-          <DayMark
-            state={isDone ? doneState : 'blank'}
-            kind={habit.kind}
-            tone={tone}
-          />
-        }
+        leading={<DayMark habit={habit} state={isDone ? doneState : 'blank'} />}
         value={isDone}
         onChange={isOn => editValues({ completion: isOn ? 'done' : 'blank' })}
       />
       <ToggleRow
         title={t('day.rest')}
         detail={t('day.restHint')}
-        leading={<DayMark state="rest" />}
+        leading={<DayMark habit={habit} state="rest" />}
         value={completion === 'rest'}
         onChange={isOn => editValues({ completion: isOn ? 'rest' : 'blank' })}
       />

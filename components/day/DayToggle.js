@@ -1,43 +1,51 @@
 import { memo, startTransition, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsMotionReduced } from '../../context/MotionContext';
 import { toDateKey } from '../../domain/days';
+import { useDayCellStyles } from '../../hooks/useDayCellStyles';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
-import DayMark from './DayMark';
-import NumberedMark from './NumberedMark';
+import DayNumber from './DayNumber';
 import Ripple from './Ripple';
 
 /**
- * A dot on a card, with a weekday `letter` above or a date's `number` inside.
- * `controls` comes from useDayControls. Without it the dot is only drawn.
+ * A cell of a card's DayGrid, with a weekday `letter` or a date's `number`.
+ * `controls` comes from useDayControls. Without it the cell is only drawn.
  */
-const DayToggle = ({ day, label, letter, number, controls, ...mark }) => {
+const DayToggle = ({
+  habit,
+  day,
+  state,
+  label,
+  letter,
+  number,
+  isToday,
+  controls,
+}) => {
+  const styles = useDayCellStyles();
   const isMotionReduced = useIsMotionReduced();
   const [isRippling, setIsRippling] = useState(false);
-  const isChecked = mark.state === 'done' || mark.state === 'planned';
+  const isChecked = state === 'done' || state === 'planned';
+  const style = number ? styles.numbered : styles.lettered;
 
-  const face = number ? (
-    <NumberedMark number={number} {...mark} />
+  const text = number ? (
+    <DayNumber number={number} state={state} isToday={isToday} />
   ) : (
-    <>
-      <AppText
-        variant={mark.isToday ? 'gridBold' : 'grid'}
-        color={mark.isToday ? 'text' : 'textMuted'}
-      >
-        {letter}
-      </AppText>
-      <DayMark {...mark} />
-    </>
+    <AppText
+      variant={isToday ? 'gridBold' : 'grid'}
+      color={isToday ? 'text' : 'textMuted'}
+    >
+      {letter}
+    </AppText>
   );
 
   if (!controls) {
-    return <View style={styles.toggle}>{face}</View>;
+    return <View style={style}>{text}</View>;
   }
 
   const handlePress = () => {
     const isToggled = controls.pressDay(day);
-    if (isToggled && !isChecked && mark.kind === 'build' && !isMotionReduced) {
+    if (isToggled && !isChecked && habit.kind === 'build' && !isMotionReduced) {
       // The dot fills first. The halo can follow a frame later.
       startTransition(() => setIsRippling(true));
     }
@@ -50,26 +58,18 @@ const DayToggle = ({ day, label, letter, number, controls, ...mark }) => {
       aria-checked={isChecked}
       aria-label={label}
       accessibilityActions={controls.accessibilityActions}
-      style={styles.toggle}
+      style={style}
+      pressedStyle={styles.pressed}
       onAccessibilityAction={() => controls.openDay(day)}
       onPressIn={() => controls.touchDay(day)}
       onPress={handlePress}
     >
       {isRippling && (
-        <Ripple color={mark.tone} onEnd={() => setIsRippling(false)} />
+        <Ripple habit={habit} onEnd={() => setIsRippling(false)} />
       )}
-      {face}
+      {text}
     </Touchable>
   );
 };
-
-const styles = StyleSheet.create({
-  toggle: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: 2,
-  },
-});
 
 export default memo(DayToggle);

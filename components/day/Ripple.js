@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { MARK_SIZE } from './DayMark';
+import { useHabitTones } from '../../hooks/useHabitTones';
+import { DAY_MARK_SIZE } from '../../theme/metrics';
 
 const DURATION_MS = 360;
 
@@ -15,14 +16,15 @@ const ANIMATION = {
 };
 
 /** A halo that spreads once from a dot, and then calls `onEnd`. */
-const Ripple = ({ color, onEnd }) => {
+const Ripple = ({ habit, onEnd }) => {
+  const { tone } = useHabitTones(habit);
   useEffect(() => {
     const timer = setTimeout(onEnd, DURATION_MS);
     return () => clearTimeout(timer);
   }, [onEnd]);
   return (
     <Animated.View
-      style={[styles.ripple, { backgroundColor: color }, ANIMATION]}
+      style={[styles.ripple, { backgroundColor: tone }, ANIMATION]}
     />
   );
 };
@@ -31,9 +33,9 @@ const styles = StyleSheet.create({
   ripple: {
     position: 'absolute',
     bottom: 2,
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    borderRadius: MARK_SIZE / 2,
+    width: DAY_MARK_SIZE,
+    height: DAY_MARK_SIZE,
+    borderRadius: DAY_MARK_SIZE / 2,
     opacity: 0,
     pointerEvents: 'none',
   },

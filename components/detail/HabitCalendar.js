@@ -9,9 +9,10 @@ import Row from '../common/Row';
 import Surface from '../common/Surface';
 import BreakSheet from '../day/BreakSheet';
 import Segments from '../forms/Segments';
-import { CalendarMonth, LargeCalendarMonth } from './CalendarMonth';
+import CalendarMonth from './CalendarMonth';
 import CalendarPager from './CalendarPager';
 import CalendarYear from './CalendarYear';
+import LargeCalendarMonth from './LargeCalendarMonth';
 
 const HabitCalendar = ({ habitState }) => {
   const { t } = useTranslation();

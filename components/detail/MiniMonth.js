@@ -3,12 +3,10 @@ import { useTheme } from '../../context/ThemeContext';
 import { listMonthWeeks } from '../../domain/days';
 import { getDayState } from '../../domain/summary';
 import { useHabitTones } from '../../hooks/useHabitTones';
+import { drawCircle } from '../../utils/svgPaths';
 
 const PITCH = 12;
 const RADII = { done: 4.6, planned: 4, rest: 2.6, blank: 1.2 };
-
-const drawCircle = (x, y, radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${radius * 2} 0a${radius} ${radius} 0 1 0 ${-radius * 2} 0`;
 
 /** A month of small dots. All days of one state share a path, which keeps a year cheap to draw. */
 const MiniMonth = ({

@@ -3,6 +3,7 @@ import { getMonthRange, getWeekday, listDays } from '../../domain/days';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useDayDescriber } from '../../hooks/useDayDescriber';
 import { useHabit } from '../../hooks/useHabit';
+import DayGrid from '../day/DayGrid';
 import DayToggle from '../day/DayToggle';
 import MonthGrid from '../day/MonthGrid';
 import StreakCount from './StreakCount';
@@ -10,25 +11,36 @@ import StreakCount from './StreakCount';
 /** The dots of a card in its layout. With numbers hidden, a streak card shows the week. */
 const CardDays = ({ habit, cardLayout, controls }) => {
   const { formatWeekdayLetter } = useDateFormatter();
-  const { summary, today, settings } = useHabit(habit.id);
-  const describeDay = useDayDescriber({ habit, summary, today });
+  // A form's preview passes a habit that is not saved yet.
+  const habitState = { ...useHabit(habit.id), habit };
+  const { today, settings } = habitState;
+  const describeDay = useDayDescriber(habitState);
 
-  const renderDay = (day, number) => (
+  const renderCell = (dayProps, key) => (
     <DayToggle
-      key={day}
-      {...describeDay(day)}
-      letter={formatWeekdayLetter(getWeekday(day))}
-      number={number}
+      key={key}
+      {...dayProps}
+      habit={habit}
+      letter={formatWeekdayLetter(getWeekday(dayProps.day))}
       controls={controls}
     />
   );
 
+  const renderDaysFrom = (first, style) => {
+    const days = listDays({ first, last: today }).map(describeDay);
+    return (
+      <DayGrid habit={habit} rows={[days]} hasGlyphs style={style}>
+        {days.map(dayProps => renderCell(dayProps, dayProps.day))}
+      </DayGrid>
+    );
+  };
+
   if (cardLayout === 'month') {
     return (
       <MonthGrid
+        habitState={habitState}
         monthStart={getMonthRange(today).first}
-        weekStart={settings.weekStart}
-        renderDay={renderDay}
+        renderCell={renderCell}
       />
     );
   }
@@ -38,20 +50,17 @@ const CardDays = ({ habit, cardLayout, controls }) => {
         <View style={styles.streak}>
           <StreakCount habit={habit} isProminent />
         </View>
-        {renderDay(today)}
+        {renderDaysFrom(today, styles.today)}
       </View>
     );
   }
-  return (
-    <View style={styles.row}>
-      {listDays({ first: today - 6, last: today }).map(day => renderDay(day))}
-    </View>
-  );
+  return renderDaysFrom(today - 6);
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   streak: { flex: 6 },
+  today: { flex: 1 },
 });
 
 export default CardDays;
