@@ -1,8 +1,8 @@
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 import { useOpenDay } from '../context/DaySheetContext';
 import { useRuntime } from '../context/RuntimeContext';
+import { i18n } from '../locales/i18n';
 
 const LONG_PRESS_MS = 450;
 
@@ -11,7 +11,6 @@ const LONG_PRESS_MS = 450;
  * for all of them, which costs less than a detector on each dot.
  */
 export const useDayControls = habitId => {
-  const { t } = useTranslation();
   const { entryService } = useRuntime();
   const openHabitDay = useOpenDay();
   const touch = useRef({ day: null, isLongPress: false });
@@ -19,6 +18,7 @@ export const useDayControls = habitId => {
   return useMemo(() => {
     const openDay = day => openHabitDay(habitId, day);
 
+    // The list uses the builder API too. The newer hooks would load a second detector.
     const gesture = Gesture.LongPress()
       .runOnJS(true)
       .minDuration(LONG_PRESS_MS)
@@ -39,7 +39,7 @@ export const useDayControls = habitId => {
     return {
       gesture,
       openDay,
-      accessibilityActions: [{ name: 'openDay', label: t('day.open') }],
+      accessibilityActions: [{ name: 'openDay', label: i18n.t('day.open') }],
       touchDay(day) {
         touch.current = { day, isLongPress: false };
       },
@@ -51,5 +51,5 @@ export const useDayControls = habitId => {
         return !touch.current.isLongPress;
       },
     };
-  }, [t, entryService, openHabitDay, habitId]);
+  }, [entryService, openHabitDay, habitId]);
 };

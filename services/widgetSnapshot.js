@@ -18,15 +18,12 @@ const getWidgetColors = (habit, scheme) => {
 // A snapshot repeats few distinct captions, and translating is its main cost.
 const captionCache = new Map();
 
-const formatCaption = (habit, count, target) => {
-  const key =
-    habit.kind === 'break'
-      ? 'habit.daysFree'
-      : `habit.progress.${habit.goalPeriod}`;
-  return getOrInsert(captionCache, `${key}/${count}/${target}`, () =>
-    i18n.t(key, { count, target }),
+const formatCaption = ({ kind, goalPeriod }, count, target) =>
+  getOrInsert(captionCache, `${kind}/${goalPeriod}/${count}/${target}`, () =>
+    kind === 'break'
+      ? i18n.t('habit.daysFree', { count })
+      : i18n.t(`habit.progress.${goalPeriod}`, { done: count, target }),
   );
-};
 
 export const buildIndexFile = (habits, { dayEndHour }) =>
   JSON.stringify({

@@ -1,30 +1,36 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { getGoalProgress } from '../../domain/goals';
 import { useHabit } from '../../hooks/useHabit';
 import { useHabitTones } from '../../hooks/useHabitTones';
+import { i18n } from '../../locales/i18n';
 import AppText from '../common/AppText';
 import Meter from '../common/Meter';
 import Row from '../common/Row';
 
+const ProgressLine = memo(({ habit, done, target }) => {
+  const { tone } = useHabitTones(habit);
+  return (
+    <Row wraps style={styles.row}>
+      <Meter fraction={done / target} color={tone} style={styles.meter} />
+      <AppText testID="goal-progress" variant="caption" color="textSecondary">
+        {i18n.t(`habit.progress.${habit.goalPeriod}`, { done, target })}
+      </AppText>
+    </Row>
+  );
+});
+
 const GoalProgress = ({ habit }) => {
   const { summary, today, settings } = useHabit(habit.id);
-  const { t } = useTranslation();
-  const { tone } = useHabitTones(habit);
   const { count, target } = getGoalProgress(
     habit,
     summary,
     today,
     settings.weekStart,
   );
-  return (
-    <Row wraps style={styles.row}>
-      <Meter fraction={count / target} color={tone} style={styles.meter} />
-      <AppText testID="goal-progress" variant="caption" color="textSecondary">
-        {t(`habit.progress.${habit.goalPeriod}`, { count, target })}
-      </AppText>
-    </Row>
-  );
+  // A new count needs a text layout, which a tapped dot does not wait for.
+  const done = useDeferredValue(count);
+  return <ProgressLine habit={habit} done={done} target={target} />;
 };
 
 const styles = StyleSheet.create({
