@@ -55,10 +55,13 @@ export const getWeekRange = (day, weekStart) => {
   return { first, last: first + 6 };
 };
 
+// Cards and loops call this, so it does without moment.
 export const getMonthRange = day => {
-  const date = toMoment(day);
-  const first = day - date.date() + 1;
-  return { first, last: first + date.daysInMonth() - 1 };
+  const date = new Date(day * DAY_MS);
+  return {
+    first: day - date.getUTCDate() + 1,
+    last: Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0) / DAY_MS,
+  };
 };
 
 export const getYearStart = day => fromMoment(toMoment(day).startOf('year'));

@@ -22,19 +22,28 @@ const CalendarPager = ({ unit, monthStart, today, onChange, onShowYear }) => {
   const isYear = unit === 'year';
   const lastMonthStart = getMonthRange(today + MAX_FUTURE_DAYS).first;
 
-  const renderArrow = (direction, icon, step) => {
-    const target = addMonths(monthStart, isYear ? step * 12 : step);
-    const targetStart = isYear ? getYearStart(target) : target;
-    return (
-      <IconButton
-        icon={icon}
-        color="text"
-        label={t(`detail.calendar.${direction}.${unit}`)}
-        disabled={targetStart < MIN_DAY || targetStart > lastMonthStart}
-        onPress={() => onChange(Math.min(target, lastMonthStart))}
-      />
+  const isShown = otherMonthStart =>
+    isYear
+      ? getYearStart(otherMonthStart) === getYearStart(monthStart)
+      : otherMonthStart === monthStart;
+
+  const moveBy = step =>
+    onChange(
+      Math.min(
+        addMonths(monthStart, isYear ? step * 12 : step),
+        lastMonthStart,
+      ),
     );
-  };
+
+  const renderArrow = (direction, icon, step) => (
+    <IconButton
+      icon={icon}
+      color="text"
+      label={t(`detail.calendar.${direction}.${unit}`)}
+      disabled={isShown(step < 0 ? MIN_DAY : lastMonthStart)}
+      onPress={() => moveBy(step)}
+    />
+  );
 
   return (
     <Row style={styles.pager}>
