@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
-import { getLocales, uses24HourClock } from 'react-native-localize';
+import { getCountry, uses24HourClock } from 'react-native-localize';
 import App from './App';
 import { name as appName } from './app.json';
 import { createRuntime } from './createRuntime';
@@ -28,10 +28,7 @@ const runtime = createRuntime({
   notifier,
   sharedStore,
   workoutSource,
-  locale: {
-    languageTag: getLocales()[0].languageTag,
-    hourCycle: uses24HourClock() ? 'h23' : 'h12',
-  },
+  locale: { region: getCountry(), uses24HourClock },
   views: { DateTimeInput, Gradient },
 });
 

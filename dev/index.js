@@ -6,6 +6,7 @@ import { createRuntime } from '../createRuntime';
 import { createPreviewApi } from './previewApi';
 import { createBrowserClock } from './standIns/browserClock';
 import { browserFiles } from './standIns/browserFiles';
+import { browserLocale } from './standIns/browserLocale';
 import { DateTimeInput, Gradient } from './standIns/browserViews';
 import { createStandIns } from './standIns/createStandIns';
 import { enableSpaceKey } from './standIns/spaceKey';
@@ -26,7 +27,7 @@ const runtime = createRuntime({
     const { createBrowserCloud } = await import('./standIns/browserCloud');
     return createBrowserCloud(deviceName, system);
   },
-  locale: { languageTag: navigator.language.replace(/@.*/, '') },
+  locale: browserLocale,
   views: { DateTimeInput, Gradient },
 });
 

@@ -1,56 +1,57 @@
+import moment from 'moment';
 import { MINUTE_MS, parseTimeOfDay } from '../domain/calendar';
 import { DAY_MS, getWeekday } from '../domain/days';
 import { getOrInsert } from '../utils/collections';
 
+const MONTH_FIRST_REGIONS = 'CA CN HK HU JP KR LT MN PH TW US'.split(' ');
+
+const DAY_FIRST_PATTERNS = {
+  day: 'dddd D MMMM',
+  fullDate: 'dddd, D MMMM YYYY',
+  date: 'D MMM YYYY',
+};
+
+const MONTH_FIRST_PATTERNS = {
+  day: 'dddd, MMMM D',
+  fullDate: 'dddd, MMMM D, YYYY',
+  date: 'MMM D, YYYY',
+};
+
+/** Returns a function that formats a day. Every card spells the same few days, so results are cached. */
+const defineDayFormat = pattern => {
+  const textByDay = new Map();
+  return day =>
+    getOrInsert(textByDay, day, () => moment.utc(day * DAY_MS).format(pattern));
+};
+
+const defineWeekdayFormat = pattern => {
+  const formatDay = defineDayFormat(pattern);
+  return weekday => formatDay(weekday - getWeekday(0));
+};
+
 /**
- * Formats days and times in the device's style. Days have no zone, so they are
- * formatted as UTC. Results are cached, because Intl is slow on Hermes.
+ * Spells dates in English, in the order of the device's region. It avoids
+ * Intl.DateTimeFormat, whose first use would hold up the first frame.
  */
-export const createDateFormatter = ({ languageTag, hourCycle }) => {
-  // Hermes on iOS ignores the `calendar` option, but honours the locale's extension.
-  const locale = `${languageTag}-u-ca-gregory`;
-
-  const defineFormat = (options, toTimestamp = day => day * DAY_MS) => {
-    const textByValue = new Map();
-    let format;
-    return value =>
-      getOrInsert(textByValue, value, () => {
-        format ??= new Intl.DateTimeFormat(locale, {
-          ...options,
-
-          timeZone: 'UTC',
-        });
-        return format.format(toTimestamp(value));
-      });
-  };
-
-  const weekdayToTimestamp = weekday => (weekday - getWeekday(0)) * DAY_MS;
+export const createDateFormatter = ({ region, uses24HourClock }) => {
+  const patterns = MONTH_FIRST_REGIONS.includes(region)
+    ? MONTH_FIRST_PATTERNS
+    : DAY_FIRST_PATTERNS;
+  const formatShortWeekday = defineWeekdayFormat('ddd');
 
   return {
-    formatDay: defineFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
-    formatFullDate: defineFormat({
-      weekday: 'long',
-      day: 'numeric',
-      month: 'long',
-      year: 'numeric',
-    }),
-    formatDate: defineFormat({
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-    }),
-    formatMonth: defineFormat({ month: 'long', year: 'numeric' }),
-    formatShortMonth: defineFormat({ month: 'short' }),
-    formatYear: defineFormat({ year: 'numeric' }),
-    formatWeekday: defineFormat({ weekday: 'long' }, weekdayToTimestamp),
-    formatShortWeekday: defineFormat({ weekday: 'short' }, weekdayToTimestamp),
-    formatWeekdayLetter: defineFormat(
-      { weekday: 'narrow' },
-      weekdayToTimestamp,
-    ),
-    formatTime: defineFormat(
-      { hour: 'numeric', minute: '2-digit', hourCycle },
-      timeOfDay => parseTimeOfDay(timeOfDay) * MINUTE_MS,
-    ),
+    formatDay: defineDayFormat(patterns.day),
+    formatFullDate: defineDayFormat(patterns.fullDate),
+    formatDate: defineDayFormat(patterns.date),
+    formatMonth: defineDayFormat('MMMM YYYY'),
+    formatShortMonth: defineDayFormat('MMM'),
+    formatYear: defineDayFormat('YYYY'),
+    formatWeekday: defineWeekdayFormat('dddd'),
+    formatShortWeekday,
+    formatWeekdayLetter: weekday => formatShortWeekday(weekday)[0],
+    formatTime: timeOfDay =>
+      moment
+        .utc(parseTimeOfDay(timeOfDay) * MINUTE_MS)
+        .format(uses24HourClock() ? 'H:mm' : 'h:mm A'),
   };
 };

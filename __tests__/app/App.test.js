@@ -19,7 +19,7 @@ const LOAD_OPTIONS = { timeout: 60000 };
 const renderApp = async (device, views) => {
   const runtime = {
     ...device,
-    locale: { languageTag: 'en-GB' },
+    locale: { region: 'GB', uses24HourClock: () => true },
     views: { Gradient: View, DateTimeInput: View, ...views },
   };
   render(<App runtime={runtime} />);

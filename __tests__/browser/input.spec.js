@@ -160,7 +160,7 @@ test.describe('in an Arabic locale', () => {
     await app.addHabit('Read');
     await app.getDot('Read', '2026-03-05').click();
     await expect(app.getDot('Read', '2026-03-05')).toHaveAccessibleName(
-      /٥ مارس/,
+      'Read, today, Thursday 5 March, done',
     );
     expect((await app.callApi('exportData')).entries).toMatchObject([
       { date: '2026-03-05' },

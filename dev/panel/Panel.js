@@ -110,7 +110,7 @@ const Panel = ({ api, runtime, system, widgetHost }) => {
         <p>
           {state.clockOffset === 0
             ? 'Follows the browser'
-            : new Date(clock.now()).toLocaleString(runtime.locale.languageTag)}
+            : new Date(clock.now()).toLocaleString()}
         </p>
         {Object.entries(CLOCK_STEPS).map(([label, step]) =>
           renderAction(label, () =>
