@@ -1,4 +1,3 @@
-import { I18nextProvider } from 'react-i18next';
 import { Platform, StatusBar, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -13,7 +12,7 @@ import DaySheetHost from './components/day/DaySheetHost';
 import { MotionProvider } from './context/MotionContext';
 import { RuntimeContext, useRuntime } from './context/RuntimeContext';
 import { ThemeProvider, defineStyles } from './context/ThemeContext';
-import { i18n } from './locales/i18n';
+import { TranslationProvider } from './context/TranslationContext';
 import RootNavigator from './navigation/RootNavigator';
 
 const AppContent = () => {
@@ -40,7 +39,7 @@ const AppContent = () => {
 /** `runtime` comes from createRuntime. The entry point starts it. */
 const App = ({ runtime, textScale }) => (
   <RuntimeContext value={runtime}>
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider>
       <ThemeProvider textScale={textScale}>
         <MotionProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -48,7 +47,7 @@ const App = ({ runtime, textScale }) => (
           </SafeAreaProvider>
         </MotionProvider>
       </ThemeProvider>
-    </I18nextProvider>
+    </TranslationProvider>
   </RuntimeContext>
 );
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../context/TranslationContext';
 import { useDateFormatter } from './useDateFormatter';
 
 /** Returns `describeChallenge(evaluation)`, which gives its `dates`, `progress` and `result` as text. */

@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useOpenDay } from '../context/DaySheetContext';
 import { useRuntime } from '../context/RuntimeContext';
-import { i18n } from '../locales/i18n';
+import { useTranslation } from '../context/TranslationContext';
 
 const LONG_PRESS_MS = 450;
 
@@ -11,6 +11,7 @@ const LONG_PRESS_MS = 450;
  * for all of them, which costs less than a detector on each dot.
  */
 export const useDayControls = habitId => {
+  const { t } = useTranslation();
   const { entryService } = useRuntime();
   const openHabitDay = useOpenDay();
   const touch = useRef({ day: null, isLongPress: false });
@@ -39,7 +40,7 @@ export const useDayControls = habitId => {
     return {
       gesture,
       openDay,
-      accessibilityActions: [{ name: 'openDay', label: i18n.t('day.open') }],
+      accessibilityActions: [{ name: 'openDay', label: t('day.open') }],
       touchDay(day) {
         touch.current = { day, isLongPress: false };
       },
@@ -51,5 +52,5 @@ export const useDayControls = habitId => {
         return !touch.current.isLongPress;
       },
     };
-  }, [entryService, openHabitDay, habitId]);
+  }, [t, entryService, openHabitDay, habitId]);
 };

@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { array, object, string } from 'yup';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 
 const createSchema = t =>
   object({

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
 import { defineStyles } from '../context/ThemeContext';
+import { useTranslation } from '../context/TranslationContext';
 
 const TABS = {
   Today: { labelKey: 'common.today', icon: 'check-circle' },

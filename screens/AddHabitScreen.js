@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '../components/common/Page';
 import Segments from '../components/forms/Segments';
 import HabitFormPage from '../components/habit/HabitFormPage';
 import LeaveGuard from '../components/habit/LeaveGuard';
 import TemplateList from '../components/habit/TemplateList';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { getHabitDefaults } from '../domain/habits';
 import { useHabitForm } from '../hooks/useHabitForm';
 import { useStoreValue } from '../hooks/useStoreValue';

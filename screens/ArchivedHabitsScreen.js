@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/common/EmptyState';
 import Page from '../components/common/Page';
 import PillButton from '../components/common/PillButton';
 import ArchivedHabitCard from '../components/settings/ArchivedHabitCard';
+import { useTranslation } from '../context/TranslationContext';
 import { useShowTab } from '../hooks/useShowTab';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { selectArchivedHabits } from '../store/selectors';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import RuleCard from '../components/automations/RuleCard';
 import RuleSheet from '../components/automations/RuleSheet';
 import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
 import Page from '../components/common/Page';
 import PillButton from '../components/common/PillButton';
+import { useTranslation } from '../context/TranslationContext';
 import { listChildren } from '../domain/records';
 import { useRouteHabit } from '../hooks/useRouteHabit';
 import { useStoreValue } from '../hooks/useStoreValue';

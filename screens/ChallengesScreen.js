@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActiveChallenge from '../components/challenges/ActiveChallenge';
 import ChallengeSheet from '../components/challenges/ChallengeSheet';
 import FinishedChallenges from '../components/challenges/FinishedChallenges';
@@ -9,6 +8,7 @@ import Page from '../components/common/Page';
 import PillButton from '../components/common/PillButton';
 import Section from '../components/common/Section';
 import Surface from '../components/common/Surface';
+import { useTranslation } from '../context/TranslationContext';
 import { evaluateChallenges } from '../domain/challenges';
 import { listChildren } from '../domain/records';
 import { useRouteHabit } from '../hooks/useRouteHabit';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import CredentialForm from '../components/account/CredentialForm';
 import Page from '../components/common/Page';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { useShowTab } from '../hooks/useShowTab';
 
 const CreateAccountScreen = ({ navigation }) => {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import CredentialForm from '../components/account/CredentialForm';
 import Page from '../components/common/Page';
 import ToggleRow from '../components/forms/ToggleRow';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { useShowTab } from '../hooks/useShowTab';
 
 const DeleteAccountScreen = ({ navigation }) => {

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../components/common/ConfirmSheet';
 import HabitFormPage from '../components/habit/HabitFormPage';
 import LeaveGuard from '../components/habit/LeaveGuard';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { useHabitForm } from '../hooks/useHabitForm';
 import { useRouteHabit } from '../hooks/useRouteHabit';
 import { useStoreValue } from '../hooks/useStoreValue';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import LabelledMeter from '../components/common/LabelledMeter';
 import Page from '../components/common/Page';
 import Surface from '../components/common/Surface';
@@ -6,6 +5,7 @@ import DateOrderQuestion from '../components/importing/DateOrderQuestion';
 import ImportPreview from '../components/importing/ImportPreview';
 import ImportStart from '../components/importing/ImportStart';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { useImportFlow } from '../hooks/useImportFlow';
 import { useShowTab } from '../hooks/useShowTab';
 

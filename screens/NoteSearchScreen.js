@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import EmptyState from '../components/common/EmptyState';
 import HeaderBand from '../components/common/HeaderBand';
@@ -9,6 +8,7 @@ import KeyboardSpace, {
 import PillButton from '../components/common/PillButton';
 import NoteRow from '../components/day/NoteRow';
 import TextField from '../components/forms/TextField';
+import { useTranslation } from '../context/TranslationContext';
 import { searchNotes } from '../domain/noteSearch';
 import { useAllNotes } from '../hooks/useAllNotes';
 import { useContentStyle } from '../hooks/useContentStyle';

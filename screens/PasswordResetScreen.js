@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import CredentialForm from '../components/account/CredentialForm';
 import EmptyState from '../components/common/EmptyState';
 import Page from '../components/common/Page';
 import PillButton from '../components/common/PillButton';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 
 const PasswordResetScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import CredentialForm from '../components/account/CredentialForm';
 import Page from '../components/common/Page';
 import PillButton from '../components/common/PillButton';
 import { useRuntime } from '../context/RuntimeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { useShowTab } from '../hooks/useShowTab';
 
 const SignInScreen = ({ navigation }) => {

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import EmptyState from '../components/common/EmptyState';
 import HeaderBand from '../components/common/HeaderBand';
@@ -9,6 +8,7 @@ import PillButton from '../components/common/PillButton';
 import HabitDetail from '../components/detail/HabitDetail';
 import HabitList from '../components/today/HabitList';
 import { defineStyles } from '../context/ThemeContext';
+import { useTranslation } from '../context/TranslationContext';
 import { isLive } from '../domain/records';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useStoreValue } from '../hooks/useStoreValue';

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import AppText from '../common/AppText';
 import Notice from '../common/Notice';

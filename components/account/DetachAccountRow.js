@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import ConfirmSheet from '../common/ConfirmSheet';
 import ListRow from '../common/ListRow';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import IconButton from '../common/IconButton';
 import TextField from '../forms/TextField';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import PillButton from '../common/PillButton';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../context/RuntimeContext';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import Notice from '../common/Notice';
 import PillButton from '../common/PillButton';

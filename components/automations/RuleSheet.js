@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { array, mixed, object } from 'yup';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { ALL_WEEKDAYS } from '../../domain/days';
 import { MAX_MIN_MINUTES, listRuleTypes } from '../../domain/rules';
 import { WORKOUT_TYPES } from '../../domain/workoutTypes';

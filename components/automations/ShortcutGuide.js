@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { toShortcutLink } from '../../domain/shortcutLinks';
 import { RADIUS } from '../../theme/metrics';
 import AppText from '../common/AppText';

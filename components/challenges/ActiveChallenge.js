@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { getMedalThresholds } from '../../domain/challenges';
 import { useChallengeDescriber } from '../../hooks/useChallengeDescriber';
 import { useHabitTones } from '../../hooks/useHabitTones';

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { object, ref } from 'yup';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import {
   MAX_WINDOW_DAYS,
   MIN_WINDOW_DAYS,

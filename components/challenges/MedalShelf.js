@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { MEDALS } from '../../domain/challenges';
 import { useChallengeDescriber } from '../../hooks/useChallengeDescriber';
 import AppText from '../common/AppText';

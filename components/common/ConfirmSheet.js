@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import AppText from './AppText';
 import PillButton from './PillButton';
 import Sheet from './Sheet';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionReduced } from '../../context/MotionContext';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { RADIUS } from '../../theme/metrics';
 import AppText from './AppText';
 import Heading from './Heading';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { MAX_FUTURE_DAYS, countRangeDays } from '../../domain/days';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { selectActiveHabitIds } from '../../store/selectors';

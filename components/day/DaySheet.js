@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { EFFORTS } from '../../domain/entries';
 import { MAX_NOTE_LENGTH } from '../../domain/text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';

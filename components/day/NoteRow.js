@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOpenDay } from '../../context/DaySheetContext';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { RADIUS } from '../../theme/metrics';
 import AppText from '../common/AppText';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { RADIUS } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../context/TranslationContext';
 import {
   MAX_FUTURE_DAYS,
   MIN_DAY,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../context/TranslationContext';
 import { isEditableDay } from '../../domain/days';
 import { countMonthDays, listMonths } from '../../domain/monthlyTrend';
 import { useDateFormatter } from '../../hooks/useDateFormatter';

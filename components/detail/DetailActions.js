@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';

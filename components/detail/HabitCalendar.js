@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { getMonthRange, getYearStart } from '../../domain/days';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import PillButton from '../common/PillButton';

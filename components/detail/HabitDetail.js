@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { useHabit } from '../../hooks/useHabit';
 import Deferred from '../common/Deferred';
 import { defineLazyComponent } from '../common/defineLazyComponent';

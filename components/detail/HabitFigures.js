@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { countPeriodsAtGoal, getCompletionRate } from '../../domain/goals';
 import { getBestStreak, getCurrentStreak } from '../../domain/streaks';
 import AppText from '../common/AppText';

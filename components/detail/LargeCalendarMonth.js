@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { getMonthRange } from '../../domain/days';
 import { EFFORTS } from '../../domain/entries';
 import { useAsyncResult } from '../../hooks/useAsyncResult';

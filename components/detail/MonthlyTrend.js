@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { addMonths, getMonthRange } from '../../domain/days';
 import { EFFORTS } from '../../domain/entries';
 import {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOpenDay } from '../../context/DaySheetContext';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import AppText from '../common/AppText';
 import PillButton from '../common/PillButton';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { useTheme } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { EFFORTS } from '../../domain/entries';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useHabitTones } from '../../hooks/useHabitTones';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { defineStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';

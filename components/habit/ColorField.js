@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { HABIT_COLORS } from '../../domain/habitColors';
 import { getHabitTones } from '../../theme/habitTones';
 import SwatchGrid from './SwatchGrid';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import ConfirmSheet from '../common/ConfirmSheet';
 
 const DeleteHabitSheet = ({ habit: { id, name }, onClose }) => {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { listEmoji } from '../../domain/text';
 import AppText from '../common/AppText';
 import TextField from '../forms/TextField';

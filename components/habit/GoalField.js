@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { MAX_GOAL_COUNTS } from '../../domain/habits';
 import Field from '../forms/Field';
 import { getControlProps } from '../forms/formikProps';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { parseDateKey, toDateKey } from '../../domain/days';
 import { CARD_LAYOUTS, HABIT_KINDS } from '../../domain/habits';
 import { MAX_NAME_LENGTH } from '../../domain/text';

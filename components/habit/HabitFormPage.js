@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import Page from '../common/Page';
 import PillButton from '../common/PillButton';
 import CardPreview from '../today/CardPreview';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import ConfirmSheet from '../common/ConfirmSheet';
 
 /** Asks before a dirty form is left, unless `isSaved()` is true by then. */

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { TEMPLATES, TEMPLATE_GROUPS } from '../../domain/templates';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { selectActiveHabits } from '../../store/selectors';

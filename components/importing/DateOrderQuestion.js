@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import AppText from '../common/AppText';
 import Heading from '../common/Heading';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { MAX_DAY_END_HOUR, toTimeOfDay } from '../../domain/calendar';
 import { listWeekdays } from '../../domain/days';
 import { useDateFormatter } from '../../hooks/useDateFormatter';

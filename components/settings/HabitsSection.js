@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import {
   selectActiveHabitIds,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import DetachAccountRow from '../account/DetachAccountRow';
 import SignOutSheet from '../account/SignOutSheet';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { selectQueuedCount, selectSyncStatus } from '../../store/syncSelectors';
 import AppText from '../common/AppText';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { i18n } from '../../locales/i18n';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
@@ -11,6 +11,7 @@ import StreakCount from './StreakCount';
 
 /** Without `onOpen` the title is not pressable. */
 const CardHeader = ({ habit, cardLayout, handle, onOpen }) => {
+  const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const hideNumbers = useStoreValue(state => state.settings.hideNumbers);
   const showsDaysFree =
@@ -31,7 +32,7 @@ const CardHeader = ({ habit, cardLayout, handle, onOpen }) => {
       <View style={styles.header}>
         {onOpen ? (
           <Touchable
-            accessibilityHint={i18n.t('habit.openHint')}
+            accessibilityHint={t('habit.openHint')}
             style={styles.title}
             onPress={() => onOpen(habit.id)}
           >

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationContext';
 import CardDays from './CardDays';
 import CardHeader from './CardHeader';
 import CardSurface from './CardSurface';

@@ -1,7 +1,7 @@
 import { memo, useRef } from 'react';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useRuntime } from '../../context/RuntimeContext';
-import { i18n } from '../../locales/i18n';
+import { useTranslation } from '../../context/TranslationContext';
 import IconButton from '../common/IconButton';
 
 const MAX_TAP_DISTANCE = 3;
@@ -10,6 +10,7 @@ const OFFSETS = { moveUp: -1, moveDown: 1, ArrowUp: -1, ArrowDown: 1 };
 
 /** Drags a card. Screen-reader actions and arrow keys move it, and a plain tap calls `onTap`. */
 const DragHandle = ({ habitId, name, onTap }) => {
+  const { t } = useTranslation();
   const { preferenceService } = useRuntime();
   const startDrag = useReorderableDrag();
   const touch = useRef({});
@@ -39,10 +40,10 @@ const DragHandle = ({ habitId, name, onTap }) => {
     <IconButton
       testID="drag-handle"
       icon="drag-horizontal-variant"
-      label={i18n.t('habit.reorder', { name })}
+      label={t('habit.reorder', { name })}
       accessibilityActions={[
-        { name: 'moveUp', label: i18n.t('habit.moveUp') },
-        { name: 'moveDown', label: i18n.t('habit.moveDown') },
+        { name: 'moveUp', label: t('habit.moveUp') },
+        { name: 'moveDown', label: t('habit.moveDown') },
       ]}
       delayPressIn={0}
       onAccessibilityAction={event =>

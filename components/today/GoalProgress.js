@@ -1,20 +1,21 @@
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../context/TranslationContext';
 import { getGoalProgress } from '../../domain/goals';
 import { useHabit } from '../../hooks/useHabit';
 import { useHabitTones } from '../../hooks/useHabitTones';
-import { i18n } from '../../locales/i18n';
 import AppText from '../common/AppText';
 import Meter from '../common/Meter';
 import Row from '../common/Row';
 
 const ProgressLine = memo(({ habit, done, target }) => {
+  const { t } = useTranslation();
   const { tone } = useHabitTones(habit);
   return (
     <Row wraps style={styles.row}>
       <Meter fraction={done / target} color={tone} style={styles.meter} />
       <AppText testID="goal-progress" variant="caption" color="textSecondary">
-        {i18n.t(`habit.progress.${habit.goalPeriod}`, { done, target })}
+        {t(`habit.progress.${habit.goalPeriod}`, { done, target })}
       </AppText>
     </Row>
   );

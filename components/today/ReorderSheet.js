@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useTranslation } from '../../context/TranslationContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { selectActiveHabitIds } from '../../store/selectors';

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../context/TranslationContext';
 import { getCurrentStreak } from '../../domain/streaks';
 import { useHabit } from '../../hooks/useHabit';
-import { i18n } from '../../locales/i18n';
 import AppText from '../common/AppText';
 
 /** The streak, or the days free. `isProminent` is for the card that shows little else. */
 const StreakCount = ({ habit, isProminent }) => {
   const { summary, today } = useHabit(habit.id);
+  const { t } = useTranslation();
   return (
     <View accessible style={isProminent ? styles.prominent : styles.compact}>
       <AppText variant={isProminent ? 'display' : 'heading'}>
         {getCurrentStreak(habit, summary, today)}
       </AppText>
       <AppText variant={isProminent ? 'body' : 'caption'} color="textSecondary">
-        {i18n.t(`habit.streak.${habit.kind}`)}
+        {t(`habit.streak.${habit.kind}`)}
       </AppText>
     </View>
   );
