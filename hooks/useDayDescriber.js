@@ -1,3 +1,4 @@
+import { isEditableDay } from '../domain/days';
 import { Mark, getDayState, hasMark } from '../domain/summary';
 import { i18n } from '../locales/i18n';
 import { getOrInsert } from '../utils/collections';
@@ -26,6 +27,7 @@ export const useDayDescriber = ({ habit, summary, today }) => {
     ]
       .filter(Boolean)
       .join(', ');
-    return { day, state, hasNote, isToday, label };
+    const isEditable = isEditableDay(day, today);
+    return { day, state, hasNote, isToday, isEditable, label };
   };
 };

@@ -145,3 +145,16 @@ test.describe('with a year of history', () => {
     ).toBeVisible();
   });
 });
+
+test('the calendar ends at the last month that can be edited', async ({
+  app,
+}) => {
+  await app.open();
+  await app.addHabit('Read');
+  await app.openHabit('Read');
+  for (let pressCount = 0; pressCount < 12; pressCount += 1) {
+    await app.pressButton('Next month');
+  }
+  await expect(app.getByText('June 2027')).toBeVisible();
+  await expect(app.getByRole('button', 'Next month')).toBeDisabled();
+});

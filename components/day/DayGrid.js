@@ -6,7 +6,7 @@ import DayMarks from './DayMarks';
 const placeMarks = (rows, width) =>
   rows.flatMap((days, row) =>
     days.flatMap((day, column) =>
-      day
+      day?.isEditable
         ? {
             ...day,
             x: ((column + 0.5) * width) / days.length,

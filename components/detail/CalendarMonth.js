@@ -1,18 +1,15 @@
-import { isEditableDay } from '../../domain/days';
 import MonthGrid from '../day/MonthGrid';
 import CalendarDay from './CalendarDay';
 
 /** A month of dates that open Day Detail. It is drawn from the summary alone. */
 const CalendarMonth = ({ habitState, monthStart, isLarge, getDayProps }) => {
-  const { habit, today } = habitState;
   const renderCell = (dayProps, key) => (
     <CalendarDay
       key={key}
       {...dayProps}
       {...getDayProps?.(dayProps.day)}
-      habitId={habit.id}
+      habitId={habitState.habit.id}
       isLarge={isLarge}
-      isEditable={isEditableDay(dayProps.day, today)}
     />
   );
   return (
