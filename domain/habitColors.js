@@ -13,3 +13,12 @@ export const HABIT_COLORS = {
   orchid: '#973896',
   slate: '#4E5966',
 };
+
+/** Returns the first of the colors that the fewest of `habits` have. */
+export const findLeastUsedColor = habits => {
+  const countUses = color =>
+    habits.filter(habit => habit.color === color).length;
+  return Object.values(HABIT_COLORS).reduce((leastUsed, color) =>
+    countUses(color) < countUses(leastUsed) ? color : leastUsed,
+  );
+};

@@ -6,14 +6,19 @@ import LeaveGuard from '../components/habit/LeaveGuard';
 import TemplateList from '../components/habit/TemplateList';
 import { useRuntime } from '../context/RuntimeContext';
 import { useTranslation } from '../context/TranslationContext';
+import { findLeastUsedColor } from '../domain/habitColors';
 import { getHabitDefaults } from '../domain/habits';
 import { useHabitForm } from '../hooks/useHabitForm';
 import { useStoreValue } from '../hooks/useStoreValue';
+import { selectActiveHabits } from '../store/selectors';
 
 const AddHabitScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { habitService, messageService } = useRuntime();
   const today = useStoreValue(state => state.today);
+  const color = useStoreValue(state =>
+    findLeastUsedColor(selectActiveHabits(state)),
+  );
   const [segment, setSegment] = useState(route.params.segment);
   const isSaved = useRef(false);
 
@@ -28,7 +33,7 @@ const AddHabitScreen = ({ navigation, route }) => {
   };
 
   const form = useHabitForm(
-    { ...getHabitDefaults(today), cardLayout: 'week' },
+    { ...getHabitDefaults(today), color, cardLayout: 'week' },
     addHabit,
   );
   const pageProps = { title: t('habit.add'), onBack: navigation.goBack };

@@ -238,3 +238,13 @@ test.describe('with a habit', () => {
     await expect(app.getDot('Read')).toBeChecked();
   });
 });
+
+test('a written habit starts with a colour that no other has', async ({
+  app,
+}) => {
+  await app.open();
+  await app.addHabit('Read');
+  await app.addHabit('Walk');
+  const { habits } = await app.callApi('exportData');
+  expect(habits.map(habit => habit.color)).toEqual(['#709775', '#538002']);
+});
